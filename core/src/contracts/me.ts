@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { id, instant, timeZone } from './fields';
+import { nameText } from './text';
+
+export const displayName = nameText(2, 30);
+
+export const user = z.object({
+  id,
+  displayName: z.string(),
+  createdAt: instant,
+  timeZone: z.string(),
+  homeCity: z.string().nullable(),
+  homeCounty: z.string().nullable(),
+  homeState: z.string().nullable(),
+  homeCountry: z.string().nullable(),
+  homeCountryCode: z.string().nullable(),
+  shareRouteShape: z.boolean(),
+  hideStartAndFinish: z.boolean(),
+  liveStepTiming: z.boolean(),
+  publicBoards: z.boolean(),
+  findableByEmail: z.boolean(),
+  onboarded: z.boolean(),
+  /** A hash of the Apple user. The phone files walks under it, so they outlast an account. */
+  walksKey: z.string(),
+});
+export type User = z.infer<typeof user>;
+
+export const userReply = z.object({ user });
+
+const profileChanges = z
+  .strictObject({
+    displayName,
+    timeZone,
+    shareRouteShape: z.boolean(),
+    hideStartAndFinish: z.boolean(),
+    liveStepTiming: z.boolean(),
+    publicBoards: z.boolean(),
+    findableByEmail: z.boolean(),
+    onboarded: z.literal(true),
+  })
+  .partial();
+export type ProfileChanges = z.infer<typeof profileChanges>;
+
+export const getMe = endpoint({ method: 'get', path: '/me', reply: userReply });
+export const patchMe = endpoint({
+  method: 'patch',
+  path: '/me',
+  body: profileChanges,
+  reply: userReply,
+});
