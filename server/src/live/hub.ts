@@ -1,0 +1,77 @@
+import type { Server } from 'node:http';
+import { HEARTBEAT_MS, LIVE_PATH } from '@amblekin/core/contracts/live';
+import createSubscriber from 'pg-listen';
+import { WebSocketServer, type WebSocket } from 'ws';
+import { batcher } from '../database/batcher';
+import type { ServerParts } from '../parts';
+import { EVENTS_CHANNEL, type ServerEvent } from '../queries/events';
+import { walkFrameHandler } from './frames';
+import { serveLine } from './line';
+import { relayEvents } from './relay';
+import { CLOSE_TRY_AGAIN, createSwitchboard } from './switchboard';
+
+const MAX_FRAME_BYTES = 4096;
+
+export async function startLiveHub(parts: ServerParts, http: Server) {
+  const sockets = new WebSocketServer({
+    noServer: true,
+    path: LIVE_PATH,
+    maxPayload: MAX_FRAME_BYTES,
+  });
+  const switchboard = createSwitchboard();
+  const act = walkFrameHandler(parts);
+  const unanswered = new WeakSet<WebSocket>();
+
+  http.on('upgrade', (request, stream, head) => {
+    const isForAnotherHandler = request.url !== LIVE_PATH && http.listenerCount('upgrade') > 1;
+    if (isForAnotherHandler) return;
+    sockets.handleUpgrade(request, stream, head, socket => {
+      socket.on('pong', () => unanswered.delete(socket));
+      serveLine(parts, switchboard, act, socket);
+    });
+  });
+
+  const heartbeat = setInterval(() => {
+    for (const socket of sockets.clients) {
+      if (unanswered.has(socket)) socket.terminate();
+      unanswered.add(socket);
+      socket.ping();
+    }
+  }, HEARTBEAT_MS);
+
+  /** After events were lost, the only sure way to catch up is the one that a reconnection takes. */
+  function resync() {
+    for (const socket of sockets.clients) socket.close(CLOSE_TRY_AGAIN);
+  }
+
+  const relay = batcher((events: ServerEvent[]) =>
+    relayEvents(parts, switchboard, events).catch((err: unknown) => {
+      parts.log.warn({ err }, 'events could not be relayed');
+      resync();
+    }),
+  );
+
+  const listener = createSubscriber<{ [EVENTS_CHANNEL]: ServerEvent }>(
+    {
+      connectionString: parts.settings.DATABASE_URL,
+      application_name: 'amblekin events',
+      connectionTimeoutMillis: 5_000,
+      query_timeout: 10_000,
+    },
+    { retryTimeout: Infinity, retryInterval: 500, paranoidChecking: 15_000 },
+  );
+  listener.notifications.on(EVENTS_CHANNEL, event => void relay(event));
+  listener.events.on('error', err => parts.log.warn({ err }, 'event listener failed'));
+  listener.events.on('connected', resync);
+  await listener.connect();
+  await listener.listenTo(EVENTS_CHANNEL);
+
+  return {
+    async stop() {
+      clearInterval(heartbeat);
+      sockets.close();
+      for (const socket of sockets.clients) socket.terminate();
+      await listener.close();
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { fileURLToPath } from 'node:url';
+import { config as loadDotenv } from 'dotenv';
+import { createRemoteJWKSet } from 'jose';
+import { migrate } from './database/migrate';
+import { openDatabase } from './database/pool';
+import { APPLE_ORIGIN, createAppleGateway } from './gateways/apple';
+import { startJobTicker } from './jobs/ticker';
+import { createLog } from './log';
+import type { ServerParts } from './parts';
+import { runUntilStopped } from './runUntilStopped';
+import { listen, serve } from './server';
+import { readSettings } from './settings';
+
+await runUntilStopped(async () => {
+  loadDotenv({ quiet: true });
+  const settings = readSettings(process.env);
+  await migrate(settings.DATABASE_URL, fileURLToPath(new URL('../migrations', import.meta.url)));
+
+  const log = createLog('info');
+  const parts: ServerParts = {
+    settings,
+    log,
+    db: openDatabase(settings.DATABASE_URL, log),
+    clock: { now: () => new Date() },
+    apple: createAppleGateway({
+      keys: createRemoteJWKSet(new URL('/auth/keys', APPLE_ORIGIN)),
+      bundleId: settings.APPLE_BUNDLE_ID,
+    }),
+    rateScale: 1,
+  };
+  const server = await serve(await listen(settings.HOST, settings.PORT), parts);
+  const ticker = await startJobTicker(parts);
+  log.info({ host: settings.HOST, port: settings.PORT }, 'listening');
+
+  return async () => {
+    await Promise.all([server.stop(), ticker.stop()]);
+    await parts.db.close();
+  };
+});

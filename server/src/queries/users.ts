@@ -1,0 +1,49 @@
+import { randomInt } from 'node:crypto';
+import type { ProfileChanges, User } from '@amblekin/core/contracts/me';
+import type { Queryable } from '../database/pool';
+
+const USER_FIELDS = `
+  id, display_name AS "displayName", created_at AS "createdAt", time_zone AS "timeZone",
+  home_city AS "homeCity", home_county AS "homeCounty", home_state AS "homeState",
+  home_country AS "homeCountry", home_country_code AS "homeCountryCode",
+  share_route_shape AS "shareRouteShape", hide_start_and_finish AS "hideStartAndFinish",
+  live_step_timing AS "liveStepTiming", public_boards AS "publicBoards",
+  findable_by_email AS "findableByEmail", onboarded,
+  encode(sha256(convert_to(apple_subject, 'UTF8')), 'hex') AS "walksKey"`;
+
+export const userById = (db: Queryable, userId: string) =>
+  db.one<User>(`SELECT ${USER_FIELDS} FROM users WHERE id = $1`, [userId]);
+
+/** Finds the account of an Apple user, or opens one under a neutral name. */
+export const userForAppleSubject = (db: Queryable, subject: string, timeZone: string, now: Date) =>
+  db.one<User>(
+    `INSERT INTO users (apple_subject, display_name, time_zone, created_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (apple_subject) WHERE deleted_at IS NULL DO UPDATE SET time_zone = $3
+     RETURNING ${USER_FIELDS}`,
+    [subject, `Walker ${randomInt(1000, 10000)}`, timeZone, now],
+  );
+
+export const changeProfile = (db: Queryable, userId: string, changes: ProfileChanges) =>
+  db.one<User>(
+    `UPDATE users SET
+       display_name = coalesce($2, display_name),
+       time_zone = coalesce($3, time_zone),
+       share_route_shape = coalesce($4, share_route_shape),
+       hide_start_and_finish = coalesce($5, hide_start_and_finish),
+       live_step_timing = coalesce($6, live_step_timing),
+       public_boards = coalesce($7, public_boards),
+       findable_by_email = coalesce($8, findable_by_email),
+       onboarded = coalesce($9, onboarded)
+     WHERE id = $1 RETURNING ${USER_FIELDS}`,
+    [
+      userId,
+      changes.displayName,
+      changes.timeZone,
+      changes.shareRouteShape,
+      changes.hideStartAndFinish,
+      changes.liveStepTiming,
+      changes.publicBoards,
+      changes.findableByEmail,
+      changes.onboarded,
+    ],
+  );

@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { RequestHandler } from 'express';
+import { createApp } from './app';
+import { errorCode } from './database/faults';
+import { startLiveHub } from './live/hub';
+import type { ServerParts } from './parts';
+import { SetupProblem } from './settings';
+
+const SHUTDOWN_GRACE_MS = 5_000;
+
+export async function listen(host: string, port: number): Promise<Server> {
+  const http = createServer().listen(port, host);
+  await once(http, 'listening').catch((error: unknown) => {
+    throw new SetupProblem(
+      `Cannot listen on ${host}:${port} (${errorCode(error)}). Set PORT to a free port.`,
+    );
+  });
+  return http;
+}
+
+/** Serves the API and the socket on a listening server. Stopping lets requests under way finish. */
+export async function serve(http: Server, parts: ServerParts, extras: RequestHandler[] = []) {
+  http.on('request', createApp(parts, extras));
+  const hub = await startLiveHub(parts, http);
+  return {
+    async stop() {
+      const closed = once(http.close(), 'close');
+      const sweep = setInterval(() => http.closeIdleConnections(), 50);
+      const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
+      await hub.stop();
+      await closed;
+      clearInterval(sweep);
+      clearTimeout(deadline);
+    },
+  };
+}
