@@ -1,0 +1,56 @@
+import type { Person } from '@amblekin/core/contracts/fields';
+import type { ReactNode } from 'react';
+import { PixelRatio } from 'react-native';
+import { useAccount } from '../../context/AccountContext';
+import { gaps } from '../../styles/tokens';
+import { Avatar } from '../common/Avatar';
+import { Column, Row } from '../common/Layout';
+import { Words } from '../common/Words';
+
+interface PersonLineProps {
+  person: Person;
+  /** The whole line as one sentence, after the name, for a screen reader. */
+  spoken?: string;
+  leading?: ReactNode;
+  /** Under the name. */
+  caption?: ReactNode;
+  /** Beside the name, or under it when there is no room. */
+  value?: ReactNode;
+  /** Buttons, which are their own stops. */
+  actions?: ReactNode;
+}
+
+/** A person wherever they are listed. */
+export function PersonLine({ person, spoken, leading, caption, value, actions }: PersonLineProps) {
+  const isMe = useAccount().userId === person.userId;
+  const name = isMe ? 'You' : person.displayName;
+  const label = [name, spoken ?? (typeof caption === 'string' && caption)]
+    .filter(Boolean)
+    .join(', ');
+  const line = (
+    <Row gap="s" style={{ paddingVertical: gaps.s, minHeight: 60 }}>
+      {leading}
+      <Avatar person={person} />
+      <Column fill style={{ gap: 2, paddingLeft: gaps.xs }}>
+        <Row gap="s" style={{ alignItems: 'flex-start' }}>
+          <Words kind="strong" style={{ flex: 1 }}>
+            {name}
+          </Words>
+          {value}
+        </Row>
+        {typeof caption === 'string' ? <Words kind="caption">{caption}</Words> : caption}
+      </Column>
+    </Row>
+  );
+  return (
+    <Row style={{ flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 }}>
+      <Column accessible role="group" aria-label={label} style={ROOM}>
+        {line}
+      </Column>
+      {actions && <Row>{actions}</Row>}
+    </Row>
+  );
+}
+
+// With less room than this, the buttons move to a line of their own.
+const ROOM = { flexGrow: 1, flexShrink: 1, flexBasis: 190 * PixelRatio.getFontScale() };

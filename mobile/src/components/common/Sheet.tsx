@@ -1,0 +1,144 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { stylesFor } from '../../styles/look';
+import { corners, gaps, MOTION_MS } from '../../styles/tokens';
+import { IconButton } from './Buttons';
+import { Column, Row } from './Layout';
+import { Words } from './Words';
+
+const useOpenSheets = create(() => 0);
+const TIMING = { duration: MOTION_MS };
+
+/** Wraps the screens, and takes them away from a screen reader while a sheet is up. */
+export function BehindSheets({ children }: { children: ReactNode }) {
+  const covered = useOpenSheets() > 0;
+  return (
+    <Column fill aria-hidden={covered}>
+      {children}
+    </Column>
+  );
+}
+
+const Shade = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    accessibilityLabel="Dismiss"
+  />
+);
+
+// The library's own background and handle call themselves sliders, which hides the contents.
+function Ground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().ground]} />;
+}
+
+function Grip() {
+  return <View style={useStyles().grip} />;
+}
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/**
+ * Open for as long as it is rendered. Its contents are drawn at the root, outside any screen, so
+ * they cannot use a screen's navigation hooks. `holdOpen` guards typed text against a stray swipe.
+ */
+export function Sheet({ title, onClose, holdOpen, children }: SheetProps & { holdOpen?: boolean }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheetModal>(null);
+  const isShown = useRef(false);
+
+  useEffect(() => {
+    isShown.current = true;
+    sheet.current?.present();
+    useOpenSheets.setState(count => count + 1);
+    return () => {
+      isShown.current = false;
+      useOpenSheets.setState(count => count - 1);
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + gaps.s}
+      animationConfigs={TIMING}
+      keyboardBlurBehavior="restore"
+      enablePanDownToClose={!holdOpen}
+      backdropComponent={holdOpen ? HeldShade : Shade}
+      backgroundComponent={Ground}
+      handleComponent={Grip}
+      // The library also reports the end of the exit that follows an unmount.
+      onDismiss={() => isShown.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Column
+          gap="m"
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + gaps.xl }]}
+        >
+          <Row>
+            <Words role="heading" aria-level={2} kind="heading" style={styles.title}>
+              {title}
+            </Words>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </Row>
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const HeldShade = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    pressBehavior="none"
+    accessible={false}
+  />
+);
+
+const useStyles = stylesFor(tones => ({
+  ground: {
+    backgroundColor: tones.page,
+    borderTopLeftRadius: corners.sheet,
+    borderTopRightRadius: corners.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: tones.divider,
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: gaps.s,
+    borderRadius: 2,
+    backgroundColor: tones.divider,
+  },
+  content: { paddingHorizontal: gaps.panel },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,3 @@
+export type Access = 'unasked' | 'granted' | 'denied';
+
+export type StopListening = () => void;

@@ -1,0 +1,24 @@
+import type { AppState, Linking } from 'react-native';
+import type { Spec } from '../../../specs/NativeAmblekinShell';
+import type { AppShell } from '../system';
+
+export const iosShell = (
+  appState: typeof AppState,
+  linking: typeof Linking,
+  native: Spec,
+): AppShell => ({
+  isInFront: () => appState.currentState === 'active',
+  onFrontChange(listener) {
+    const subscription = appState.addEventListener('change', state => listener(state === 'active'));
+    return () => subscription.remove();
+  },
+  onLink(listener) {
+    const subscription = linking.addEventListener('url', ({ url }) => listener(url));
+    void native.takeInitialLink().then(url => url && listener(url));
+    return () => subscription.remove();
+  },
+  async openUrl(url) {
+    await linking.openURL(url);
+  },
+  openSettings: () => linking.openSettings(),
+});

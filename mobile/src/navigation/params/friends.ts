@@ -1,0 +1,3 @@
+export type FriendsParams = {
+  FriendsHome: undefined;
+};

@@ -1,0 +1,4 @@
+export type WalkParams = {
+  WalkHome: undefined;
+  WalkSummary: { walkId: string };
+};

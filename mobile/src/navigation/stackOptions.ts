@@ -1,0 +1,2 @@
+/** Every screen draws its own title, in the app's face. */
+export const stackOptions = { headerShown: false };

@@ -1,0 +1,74 @@
+import { signInWithApple } from '@amblekin/core/contracts/auth';
+import { user as userSchema } from '@amblekin/core/contracts/me';
+import { refusal } from '@amblekin/core/contracts/refusals';
+import { parseStored } from '@amblekin/core/rules/json';
+import { createStore } from 'zustand/vanilla';
+import { problemText } from '../lib/messages';
+import { openAccount, type Account } from './account';
+import type { Dependencies } from './dependencies';
+
+// Storage says who is signed in. The keychain cannot: it may be locked, and it outlives a reinstall.
+const SIGNED_IN_KEY = 'signedIn';
+
+type SessionState =
+  | { status: 'starting' }
+  | { status: 'storageFailed' }
+  | { status: 'signedOut'; problem?: string }
+  | { status: 'signedIn'; account: Account; appleName?: string | null };
+
+export function startSession(dependencies: Dependencies) {
+  const { api, device } = dependencies;
+  const state = createStore<SessionState>(() => ({ status: 'starting' }));
+  const enter = (next: SessionState) => state.setState(next, true);
+  // Stays open after a 401, so that a walk under way goes on being recorded.
+  let account: Account | undefined;
+
+  function onRefused() {
+    enter({ status: 'signedOut', problem: refusal('signed-out').message });
+  }
+
+  async function restore() {
+    try {
+      const user = parseStored(userSchema, await device.storage.getItem(SIGNED_IN_KEY));
+      if (!user) {
+        await device.keychain.clear().catch(() => {});
+        return enter({ status: 'signedOut' });
+      }
+      account = await openAccount(dependencies, user, onRefused);
+      enter({ status: 'signedIn', account });
+      account.connection.open();
+    } catch {
+      enter({ status: 'storageFailed' });
+    }
+  }
+
+  async function signIn() {
+    try {
+      const credential = await device.apple.request();
+      if (!credential) return;
+      const { givenName, ...proof } = credential;
+      const { token, user } = await api.send(signInWithApple, {
+        body: { ...proof, timeZone: device.region.timeZone() },
+      });
+      if (account?.userId !== user.id) await forget();
+      await device.keychain.write(token);
+      await device.storage.setItem(SIGNED_IN_KEY, JSON.stringify(user));
+      account ??= await openAccount(dependencies, user, onRefused);
+      account.profile.state.setState(user);
+      enter({ status: 'signedIn', account, appleName: givenName });
+      account.connection.open();
+    } catch (error) {
+      enter({ status: 'signedOut', problem: problemText(error) });
+    }
+  }
+
+  async function forget() {
+    await device.storage.removeMany([SIGNED_IN_KEY]);
+    const leaving = account;
+    account = undefined;
+    await leaving?.close();
+  }
+
+  void restore();
+  return { state, restore, signIn };
+}
