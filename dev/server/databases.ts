@@ -1,0 +1,51 @@
+import { existsSync } from 'node:fs';
+import { config as loadDotenv } from 'dotenv';
+import pg from 'pg';
+import { errorCode, withConnection } from '../../server/src/database/faults';
+import { SetupProblem } from '../../server/src/settings';
+
+const DEBIAN_SOCKET = '/var/run/postgresql';
+
+/** DATABASE_URL from the environment or .env, else `amblekin_dev` on this machine as the OS user. */
+export function devDatabaseUrl(): string {
+  loadDotenv({ quiet: true });
+  const host = existsSync(`${DEBIAN_SOCKET}/.s.PGSQL.5432`)
+    ? encodeURIComponent(DEBIAN_SOCKET)
+    : 'localhost';
+  const url = process.env.DATABASE_URL?.trim() || `postgres://${host}/amblekin_dev`;
+  if (!/^postgres(ql)?:\/\//.test(url))
+    throw new SetupProblem('DATABASE_URL must look like postgres://ROLE:PASSWORD@HOST/DATABASE');
+  return url;
+}
+
+/** The address of another database on the same server. */
+export const siblingUrl = (url: string, name: string) =>
+  url.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
+
+const nameOf = (url: string) => pg.escapeIdentifier(new pg.Client(url).database ?? '');
+const administer = (url: string, sql: string) =>
+  withConnection(siblingUrl(url, 'postgres'), client => client.query(sql));
+
+export async function createDatabase(url: string, templateUrl?: string) {
+  await administer(
+    url,
+    `CREATE DATABASE ${nameOf(url)} TEMPLATE ${templateUrl ? nameOf(templateUrl) : `template0 ENCODING 'UTF8'`}`,
+  ).catch((error: unknown) => {
+    if (errorCode(error) !== '42501') throw error;
+    const role = pg.escapeIdentifier(new pg.Client(url).user ?? '');
+    throw new SetupProblem(
+      `The PostgreSQL role ${role} may not create databases. As an administrator, run: ALTER ROLE ${role} CREATEDB;`,
+    );
+  });
+}
+
+export async function dropDatabase(url: string) {
+  await administer(url, `DROP DATABASE IF EXISTS ${nameOf(url)} WITH (FORCE)`);
+}
+
+export async function ensureDatabase(url: string) {
+  await withConnection(url, () => Promise.resolve()).catch((error: Error) => {
+    if (errorCode(error.cause) !== '3D000') throw error;
+    return createDatabase(url);
+  });
+}
