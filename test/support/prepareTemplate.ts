@@ -1,0 +1,10 @@
+import { dropDatabase } from '../../dev/server/databases';
+import { prepareDatabase } from '../../dev/server/prepareDatabase';
+import { throwawayUrl } from './templateDatabase';
+
+/** Migrates one database for a whole run, and returns the function that drops it. */
+export async function prepareTemplate() {
+  const url = (process.env.TEMPLATE_DATABASE_URL = throwawayUrl());
+  await prepareDatabase(url);
+  return () => dropDatabase(url);
+}
