@@ -3,6 +3,7 @@ import express, { type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { answerErrors } from './middleware/errors';
 import { logRequests } from './middleware/requestLog';
+import { pagesRouter } from './pages';
 import type { ServerParts } from './parts';
 import { allRoutes } from './routes';
 import { routerFor } from './routes/router';
@@ -13,7 +14,7 @@ export function createApp(parts: ServerParts, extras: RequestHandler[]) {
   app.set('etag', false);
   app.set('trust proxy', parts.settings.TRUSTED_PROXIES);
   app.use(logRequests(parts.log), helmet());
-  app.use(routerFor(parts, allRoutes(parts)), ...extras);
+  app.use(routerFor(parts, allRoutes(parts)), pagesRouter(parts), ...extras);
   app.use(() => {
     throw refusal('not-found');
   });

@@ -4,6 +4,7 @@ import { createRemoteJWKSet } from 'jose';
 import { migrate } from './database/migrate';
 import { openDatabase } from './database/pool';
 import { APPLE_ORIGIN, createAppleGateway } from './gateways/apple';
+import { openAppleTokens } from './gateways/appleTokens';
 import { startJobTicker } from './jobs/ticker';
 import { createLog } from './log';
 import type { ServerParts } from './parts';
@@ -26,6 +27,7 @@ await runUntilStopped(async () => {
       keys: createRemoteJWKSet(new URL('/auth/keys', APPLE_ORIGIN)),
       bundleId: settings.APPLE_BUNDLE_ID,
     }),
+    appleTokens: await openAppleTokens(settings, APPLE_ORIGIN),
     rateScale: 1,
   };
   const server = await serve(await listen(settings.HOST, settings.PORT), parts);

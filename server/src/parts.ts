@@ -1,6 +1,8 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/pool';
 import type { AppleGateway } from './gateways/apple';
+import type { AppleTokens } from './gateways/appleTokens';
+import type { PushGateway } from './gateways/push';
 import type { Settings } from './settings';
 
 export interface Clock {
@@ -14,6 +16,8 @@ export interface ServerParts {
   log: Logger;
   settings: Settings;
   apple: AppleGateway;
+  appleTokens?: AppleTokens;
+  push?: PushGateway;
   /** Multiplies every rate limit; Infinity lifts them. */
   rateScale: number;
 }

@@ -6,6 +6,8 @@ const environment = z.object({
   SERVER_SECRET: z.string().min(32, 'must have at least 32 characters'),
   APPLE_BUNDLE_ID: z.string(),
   APPLE_TEAM_ID: z.string(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: z.string().optional(),
   CONTACT_EMAIL: z.email(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4600),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { timeZone } from './fields';
+import { nothing, timeZone } from './fields';
 import { user } from './me';
 
 export const signInWithApple = endpoint({
@@ -14,4 +14,20 @@ export const signInWithApple = endpoint({
     authorizationCode: z.string().max(1024).nullish(),
   }),
   reply: z.object({ token: z.string(), user }),
+});
+
+export const renewSession = endpoint({
+  method: 'post',
+  path: '/auth/renew',
+  reply: z.object({ token: z.string() }),
+});
+export const signOut = endpoint({ method: 'delete', path: '/auth/session', reply: nothing });
+
+/** Apple's server-to-server notifications. */
+export const receiveAppleEvent = endpoint({
+  method: 'post',
+  path: '/auth/apple/events',
+  open: true,
+  body: z.object({ payload: z.string().max(8192) }),
+  reply: nothing,
 });

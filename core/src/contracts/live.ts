@@ -15,8 +15,8 @@ const frame = <T extends string, S extends z.ZodRawShape>(type: T, shape: S) =>
 
 export const clientFrame = z.discriminatedUnion('type', [
   frame('hello', { token: z.string().max(2048) }),
-  /** `unlisted` shows the walk to its partners and to nobody else. */
-  frame('join', { sessionId: id, unlisted: z.boolean().optional() }),
+  /** `unlisted` shows the walk to its partners alone. `walkId` keeps it to one notice across sessions. */
+  frame('join', { sessionId: id, unlisted: z.boolean().optional(), walkId: id.optional() }),
   frame('steps', {
     steps: count,
     elapsedS: count,

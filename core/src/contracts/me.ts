@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { id, instant, timeZone } from './fields';
+import { id, instant, nothing, timeZone } from './fields';
+import { noticeKind } from './notices';
 import { nameText } from './text';
 
 export const displayName = nameText(2, 30);
@@ -20,6 +21,9 @@ export const user = z.object({
   liveStepTiming: z.boolean(),
   publicBoards: z.boolean(),
   findableByEmail: z.boolean(),
+  /** False when Apple gave no address, or a relay one, so that no contacts match can find them. */
+  hasEmail: z.boolean(),
+  mutedNotices: z.array(noticeKind),
   onboarded: z.boolean(),
   /** A hash of the Apple user. The phone files walks under it, so they outlast an account. */
   walksKey: z.string(),
@@ -37,6 +41,7 @@ const profileChanges = z
     liveStepTiming: z.boolean(),
     publicBoards: z.boolean(),
     findableByEmail: z.boolean(),
+    mutedNotices: z.array(noticeKind).max(noticeKind.options.length),
     onboarded: z.literal(true),
   })
   .partial();
@@ -49,3 +54,4 @@ export const patchMe = endpoint({
   body: profileChanges,
   reply: userReply,
 });
+export const deleteMe = endpoint({ method: 'delete', path: '/me', reply: nothing });

@@ -5,8 +5,14 @@ import { batcher } from '../database/batcher';
 import type { Queryable } from '../database/pool';
 import type { ServerParts } from '../parts';
 import { announce } from '../queries/events';
-import { joinLiveSession, keepSeat, leaveLiveSession } from '../queries/liveSessions';
+import {
+  joinLiveSession,
+  keepSeat,
+  leaveLiveSession,
+  noticeArrival,
+} from '../queries/liveSessions';
 import { partnerOf, storeLiveSteps, type StepsReport } from '../queries/liveSteps';
+import { raiseNotice } from '../queries/notices';
 
 export type WalkFrame = Exclude<ClientFrame, { type: 'hello' | 'ping' }>;
 
@@ -17,13 +23,16 @@ export function walkFrameHandler({ db, clock }: ServerParts) {
   );
   // They share one lock, so waiting for it here leaves the pool's connections to others.
   const turn = inTurn();
-  const reseat = (work: (tx: Queryable) => Promise<void>) => turn(() => db.transaction(work));
+  const reseat = <Result>(work: (tx: Queryable) => Promise<Result>) =>
+    turn(() => db.transaction(work));
 
   return async (userId: string, frame: WalkFrame) => {
     switch (frame.type) {
-      case 'join':
+      case 'join': {
         if (await keepSeat(db, userId, frame.sessionId, clock.now())) return;
-        return reseat(tx => joinLiveSession(tx, userId, frame, clock.now()));
+        const arrival = await reseat(tx => joinLiveSession(tx, userId, frame, clock.now()));
+        return arrival && db.transaction(tx => noticeArrival(tx, userId, arrival, clock.now()));
+      }
       case 'leave':
         return reseat(tx => leaveLiveSession(tx, userId, clock.now()));
       case 'steps':
@@ -34,6 +43,13 @@ export function walkFrameHandler({ db, clock }: ServerParts) {
           const partner = await partnerOf(tx, userId, frame.userId, clock.now());
           if (!partner) throw refusal('not-allowed');
           await announce(tx, 'cheer', [userId, frame.userId]);
+          const { sessionId } = partner;
+          await raiseNotice(
+            tx,
+            [frame.userId],
+            { kind: 'cheer', onceKey: `${userId} ${sessionId}`, actorId: userId, sessionId },
+            clock.now(),
+          );
         });
     }
   };

@@ -3,6 +3,7 @@ import { HEARTBEAT_MS, LIVE_PATH } from '@amblekin/core/contracts/live';
 import createSubscriber from 'pg-listen';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { batcher } from '../database/batcher';
+import { pushDueNotices } from '../jobs/pushNotices';
 import type { ServerParts } from '../parts';
 import { EVENTS_CHANNEL, type ServerEvent } from '../queries/events';
 import { walkFrameHandler } from './frames';
@@ -60,7 +61,12 @@ export async function startLiveHub(parts: ServerParts, http: Server) {
     },
     { retryTimeout: Infinity, retryInterval: 500, paranoidChecking: 15_000 },
   );
-  listener.notifications.on(EVENTS_CHANNEL, event => void relay(event));
+  // Apart from the relay, so that a slow gateway holds up no frame. The job makes up for a failure.
+  const push = batcher(() => pushDueNotices(parts, parts.clock.now()).catch(() => {}), Infinity);
+  listener.notifications.on(EVENTS_CHANNEL, event => {
+    void relay(event);
+    if (event.kind === 'notices') void push(event);
+  });
   listener.events.on('error', err => parts.log.warn({ err }, 'event listener failed'));
   listener.events.on('connected', resync);
   await listener.connect();

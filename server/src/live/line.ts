@@ -5,7 +5,7 @@ import { parseStored } from '@amblekin/core/rules/json';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import { refusalFor } from '../middleware/errors';
-import { requireSession, type Caller } from '../middleware/sessionTokens';
+import { callerWith, type Caller } from '../middleware/sessionTokens';
 import type { ServerParts } from '../parts';
 import type { WalkFrame } from './frames';
 import { CLOSE_TRY_AGAIN, sendFrame, type Switchboard } from './switchboard';
@@ -31,7 +31,8 @@ export function serveLine(
   async function answer(frame: ClientFrame) {
     if (frame.type === 'hello') {
       if (caller) throw refusal('invalid', 'This socket has already said hello.');
-      caller = await requireSession(parts, frame.token);
+      caller = await callerWith(parts, frame.token);
+      if (!caller) throw refusal('signed-out');
       clearTimeout(helloDeadline);
       if (socket.readyState === socket.OPEN) switchboard.add(socket, caller);
       return sendFrame(socket, { type: 'ready' });

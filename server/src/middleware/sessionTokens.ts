@@ -1,9 +1,8 @@
-import { refusal } from '@amblekin/core/contracts/refusals';
 import { DAY_MS } from '@amblekin/core/rules/days';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Queryable } from '../database/pool';
 import type { ServerParts } from '../parts';
-import { insertSession, sessionOwner } from '../queries/sessions';
+import { extendSession, insertSession, sessionOwner } from '../queries/sessions';
 
 const SESSION_MS = 60 * DAY_MS;
 
@@ -14,6 +13,14 @@ export interface Caller {
 }
 
 const keyOf = ({ settings }: ServerParts) => Buffer.from(settings.SERVER_SECRET);
+const endFrom = (now: Date) => new Date(now.getTime() + SESSION_MS);
+
+const tokenFor = (parts: ServerParts, signInId: string, now: Date) =>
+  new SignJWT()
+    .setProtectedHeader({ alg: 'HS256' })
+    .setJti(signInId)
+    .setExpirationTime(endFrom(now))
+    .sign(keyOf(parts));
 
 export async function issueSessionToken(
   parts: ServerParts,
@@ -21,16 +28,17 @@ export async function issueSessionToken(
   userId: string,
   now: Date,
 ) {
-  const expiresAt = new Date(now.getTime() + SESSION_MS);
-  return new SignJWT()
-    .setProtectedHeader({ alg: 'HS256' })
-    .setJti(await insertSession(tx, userId, now, expiresAt))
-    .setExpirationTime(expiresAt)
-    .sign(keyOf(parts));
+  return tokenFor(parts, await insertSession(tx, userId, now, endFrom(now)), now);
 }
 
-/** A database fault passes through as itself, so that an outage signs nobody out. */
-export async function requireSession(parts: ServerParts, token: string): Promise<Caller> {
+/** The earlier token lasts to its own end, so a lost reply signs nobody out. */
+export async function renewSessionToken(parts: ServerParts, signInId: string, now: Date) {
+  await extendSession(parts.db, signInId, endFrom(now));
+  return tokenFor(parts, signInId, now);
+}
+
+/** Whose token this is, if anyone's. A database fault is thrown, so that an outage signs nobody out. */
+export async function callerWith(parts: ServerParts, token: string): Promise<Caller | undefined> {
   const currentDate = parts.clock.now();
   const verified = await jwtVerify(token, keyOf(parts), {
     algorithms: ['HS256'],
@@ -38,6 +46,5 @@ export async function requireSession(parts: ServerParts, token: string): Promise
   }).catch(() => null);
   const signInId = verified?.payload.jti;
   const userId = signInId && (await sessionOwner(parts.db, signInId, currentDate));
-  if (!signInId || !userId) throw refusal('signed-out');
-  return { userId, signInId };
+  return signInId && userId ? { userId, signInId } : undefined;
 }

@@ -3,7 +3,8 @@ import { LIVE_MAX_WALKERS } from '@amblekin/core/rules/limits';
 import type { Queryable } from '../database/pool';
 import { localDateOf } from './calendar';
 import { announce } from './events';
-import { isListed, isSeated, maySee, showsWalk, watchedBy } from './visibility';
+import { raiseNotice } from './notices';
+import { audienceOf, isListed, isSeated, maySee, showsWalk, watchedBy } from './visibility';
 
 export const insertLiveSession = (db: Queryable, hostId: string, now: Date) =>
   db.one<{ id: string }>(
@@ -94,12 +95,12 @@ export async function keepSeat(db: Queryable, userId: string, sessionId: string,
 export async function joinLiveSession(
   tx: Queryable,
   userId: string,
-  asked: { sessionId: string; unlisted?: boolean },
+  asked: { sessionId: string; unlisted?: boolean; walkId?: string },
   now: Date,
 ) {
   await lockSeating(tx);
   const sessionId = await welcomingSession(tx, userId, asked.sessionId, now);
-  if (await keepSeat(tx, userId, sessionId, now)) return;
+  if (await keepSeat(tx, userId, sessionId, now)) return undefined;
   await unseat(tx, 'user_id = $2', [now, userId], sessionId);
   const seat = await tx.one<{ listed: boolean }>(
     `INSERT INTO live_participants AS p (session_id, user_id, unlisted, stored_at_join, joined_at, counted_at, heard_at)
@@ -114,4 +115,31 @@ export async function joinLiveSession(
   );
   await announce(tx, 'walks', [sessionId]);
   if (seat.listed) await announce(tx, 'steps', [userId]);
+  return { sessionId, listed: seat.listed, walkId: asked.walkId ?? sessionId };
+}
+
+/** Tells partners that someone joined them, and the rest of the audience that they are out. */
+export async function noticeArrival(
+  tx: Queryable,
+  actorId: string,
+  { sessionId, listed, walkId }: { sessionId: string; listed: boolean; walkId: string },
+  now: Date,
+) {
+  const { partners, audience } = await tx.one<{ partners: string[]; audience: string[] }>(
+    {
+      name: 'arrival-witnesses',
+      text: `SELECT to_json(ARRAY ${audienceOf('$1')}) AS audience, to_json(ARRAY (
+               SELECT user_id FROM live_participants WHERE session_id = $2 AND left_at IS NULL AND user_id <> $1)) AS partners`,
+    },
+    [actorId, sessionId],
+  );
+  const about = { actorId, sessionId, onceKey: `${actorId} ${walkId}` };
+  await raiseNotice(tx, partners, { kind: 'someoneJoined', ...about }, now);
+  if (listed)
+    await raiseNotice(
+      tx,
+      audience.filter(id => !partners.includes(id)),
+      { kind: 'friendWalking', ...about },
+      now,
+    );
 }

@@ -1,4 +1,5 @@
 import type { Queryable } from '../database/pool';
+import { announce } from './events';
 import { isPresent } from './visibility';
 
 /** False if this nonce has signed someone in before. */
@@ -17,6 +18,23 @@ export async function insertSession(db: Queryable, userId: string, now: Date, ex
     [userId, now, expiresAt],
   );
   return session.id;
+}
+
+export async function extendSession(db: Queryable, sessionId: string, expiresAt: Date) {
+  await db.rows('UPDATE sessions SET expires_at = $2 WHERE id = $1', [sessionId, expiresAt]);
+}
+
+/** Ends all of a person's sessions, or those that `only` picks, and closes their sockets. */
+export async function endSessions(
+  tx: Queryable,
+  userId: string,
+  only: { id?: string; begunBefore?: Date } = {},
+) {
+  await tx.rows(
+    'DELETE FROM sessions WHERE user_id = $1 AND id = coalesce($2, id) AND created_at <= coalesce($3, created_at)',
+    [userId, only.id, only.begunBefore],
+  );
+  await announce(tx, 'signedOut', [userId]);
 }
 
 const SESSION_OWNER = {

@@ -8,19 +8,30 @@ const USER_FIELDS = `
   home_country AS "homeCountry", home_country_code AS "homeCountryCode",
   share_route_shape AS "shareRouteShape", hide_start_and_finish AS "hideStartAndFinish",
   live_step_timing AS "liveStepTiming", public_boards AS "publicBoards",
-  findable_by_email AS "findableByEmail", onboarded,
+  findable_by_email AS "findableByEmail", email_digest IS NOT NULL AS "hasEmail",
+  muted_notices AS "mutedNotices", onboarded,
   encode(sha256(convert_to(apple_subject, 'UTF8')), 'hex') AS "walksKey"`;
 
 export const userById = (db: Queryable, userId: string) =>
   db.one<User>(`SELECT ${USER_FIELDS} FROM users WHERE id = $1`, [userId]);
 
-/** Finds the account of an Apple user, or opens one under a neutral name. */
-export const userForAppleSubject = (db: Queryable, subject: string, timeZone: string, now: Date) =>
-  db.one<User>(
-    `INSERT INTO users (apple_subject, display_name, time_zone, created_at) VALUES ($1, $2, $3, $4)
-     ON CONFLICT (apple_subject) WHERE deleted_at IS NULL DO UPDATE SET time_zone = $3
+/** Finds the account of an Apple user, or opens one under a neutral name. Undefined if it is suspended. */
+export const userForAppleSubject = (
+  db: Queryable,
+  {
+    subject,
+    emailDigest,
+    timeZone,
+  }: { subject: string; emailDigest: string | null; timeZone: string },
+  now: Date,
+) =>
+  db.maybe<User>(
+    `INSERT INTO users (apple_subject, display_name, time_zone, created_at, email_digest)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (apple_subject) WHERE deleted_at IS NULL
+     DO UPDATE SET email_digest = coalesce($5, users.email_digest) WHERE users.suspended_at IS NULL
      RETURNING ${USER_FIELDS}`,
-    [subject, `Walker ${randomInt(1000, 10000)}`, timeZone, now],
+    [subject, `Walker ${randomInt(1000, 10000)}`, timeZone, now, emailDigest],
   );
 
 export const changeProfile = (db: Queryable, userId: string, changes: ProfileChanges) =>
@@ -33,7 +44,8 @@ export const changeProfile = (db: Queryable, userId: string, changes: ProfileCha
        live_step_timing = coalesce($6, live_step_timing),
        public_boards = coalesce($7, public_boards),
        findable_by_email = coalesce($8, findable_by_email),
-       onboarded = coalesce($9, onboarded)
+       onboarded = coalesce($9, onboarded),
+       muted_notices = coalesce($10, muted_notices)
      WHERE id = $1 RETURNING ${USER_FIELDS}`,
     [
       userId,
@@ -45,5 +57,6 @@ export const changeProfile = (db: Queryable, userId: string, changes: ProfileCha
       changes.publicBoards,
       changes.findableByEmail,
       changes.onboarded,
+      changes.mutedNotices,
     ],
   );

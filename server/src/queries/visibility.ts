@@ -18,11 +18,22 @@ export const friendsOf = (userId: string) => `(
   SELECT addressee_id AS id FROM friendships WHERE requester_id = ${userId} AND status = 'accepted'
   UNION ALL SELECT requester_id FROM friendships WHERE addressee_id = ${userId} AND status = 'accepted')`;
 
+type Side = 'walker' | 'viewer';
+
+/** Friends, and fellow members of a private group in which the walker is visible. */
+const circleOf = (userId: string, own: Side, other: Side) => `(
+  ${friendsOf(userId)}
+  UNION SELECT as_${other}.user_id FROM memberships as_walker
+    JOIN groups shared ON shared.id = as_walker.group_id AND NOT shared.is_public
+    JOIN memberships as_viewer ON as_viewer.group_id = shared.id
+    WHERE as_${own}.user_id = ${userId} AND as_walker.visible AND as_${other}.user_id <> ${userId}
+  EXCEPT ${blockedWith(userId)})`;
+
 /** The ids of those who may see this person's walk and join it. */
-export const audienceOf = (walkerId: string) => friendsOf(walkerId);
+export const audienceOf = (walkerId: string) => circleOf(walkerId, 'walker', 'viewer');
 
 /** The reverse: the ids of those whose walks this person may see. */
-export const watchedBy = (viewerId: string) => friendsOf(viewerId);
+export const watchedBy = (viewerId: string) => circleOf(viewerId, 'viewer', 'walker');
 
 /** For a row of `live_participants`: still in the session, and heard from in the last 10 minutes. */
 export const isSeated = (seat: string, now: string) =>

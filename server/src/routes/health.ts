@@ -5,6 +5,5 @@ import { route } from './route';
 export const healthRoutes = ({ db }: ServerParts) => [
   route(getHealth, async () => {
     await db.one('SELECT 1');
-    return {};
   }),
 ];

@@ -1,9 +1,29 @@
-import { getMe, patchMe } from '@amblekin/core/contracts/me';
+import { deleteMe, getMe, patchMe } from '@amblekin/core/contracts/me';
 import type { ServerParts } from '../parts';
+import { closeAccount } from '../queries/deletion';
+import { announce } from '../queries/events';
+import { announceToAcquaintances } from '../queries/presence';
+import { removeShapesOf } from '../queries/shapes';
+import { refreshStandings } from '../queries/standings';
 import { changeProfile, userById } from '../queries/users';
 import { route } from './route';
 
-export const meRoutes = ({ db }: ServerParts) => [
+export const meRoutes = ({ db, settings }: ServerParts) => [
   route(getMe, async ({ userId }) => ({ user: await userById(db, userId) })),
-  route(patchMe, async ({ userId, body }) => ({ user: await changeProfile(db, userId, body) })),
+
+  route(patchMe, ({ userId, body, now }) =>
+    db.transaction(async tx => {
+      const user = await changeProfile(tx, userId, body);
+      if (body.shareRouteShape === false) await removeShapesOf(tx, userId);
+      if (body.shareRouteShape === false || 'displayName' in body)
+        await announceToAcquaintances(tx, userId);
+      if ('liveStepTiming' in body || 'timeZone' in body) await announce(tx, 'steps', [userId]);
+      if ('publicBoards' in body || 'timeZone' in body) await refreshStandings(tx, [userId], now);
+      return { user };
+    }),
+  ),
+
+  route(deleteMe, ({ userId, now }) =>
+    db.transaction(tx => closeAccount(tx, settings, userId, now)),
+  ),
 ];
