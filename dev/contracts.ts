@@ -1,13 +1,18 @@
 import { endpoint } from '@amblekin/core/contracts/endpoint';
 import { instant } from '@amblekin/core/contracts/fields';
-import { nameText } from '@amblekin/core/contracts/text';
+import { notice } from '@amblekin/core/contracts/notices';
+import { proseText } from '@amblekin/core/contracts/text';
 import { z } from 'zod';
 
 export const signDevIdentity = endpoint({
   method: 'post',
   path: '/dev/identity',
   open: true,
-  body: z.object({ subject: nameText(1, 200), nonce: z.string(), email: z.string().optional() }),
+  body: z.object({
+    subject: proseText(400).min(1),
+    nonce: z.string(),
+    email: z.string().optional(),
+  }),
   reply: z.object({ identityToken: z.string() }),
 });
 
@@ -25,4 +30,12 @@ export const putDevClock = endpoint({
   open: true,
   body: z.object({ now: instant }),
   reply: devTime,
+});
+
+export const takeDevPushes = endpoint({
+  method: 'post',
+  path: '/dev/pushes',
+  open: true,
+  body: z.object({ token: z.string() }),
+  reply: z.object({ notices: z.array(notice) }),
 });

@@ -3,6 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '@amblekin/core/rules/days';
 import { httpApi } from '../../mobile/src/lib/httpApi';
 import type { ServerParts } from '../../server/src/parts';
 import { TEST_LOGINS } from '../testLogins';
+import { makeSampleGroups } from './groups';
 import { loginProfile, sampleFriends, sampleStrangers, type SampleProfile } from './people';
 import { signInSample, type SampleCast, type SamplePerson } from './samplePerson';
 import { keepWalking } from './walker';
@@ -40,6 +41,7 @@ export async function startSampleWorld(serverUrl: string, parts: ServerParts) {
   if (friends.every(friend => friend.isNew)) {
     const cast = { logins: await signIn(TEST_LOGINS.map(loginProfile)), friends, strangers };
     await makeFriends(cast);
+    await makeSampleGroups(cast, parts);
   }
 
   const timer = setInterval(

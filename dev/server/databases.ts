@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { config as loadDotenv } from 'dotenv';
 import pg from 'pg';
@@ -19,8 +20,11 @@ export function devDatabaseUrl(): string {
 }
 
 /** The address of another database on the same server. */
-export const siblingUrl = (url: string, name: string) =>
+const siblingUrl = (url: string, name: string) =>
   url.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
+
+export const throwawayUrl = (purpose: 'test' | 'bench') =>
+  siblingUrl(devDatabaseUrl(), `amblekin_${purpose}_${randomBytes(6).toString('hex')}`);
 
 const nameOf = (url: string) => pg.escapeIdentifier(new pg.Client(url).database ?? '');
 const administer = (url: string, sql: string) =>

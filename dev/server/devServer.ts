@@ -11,12 +11,14 @@ import { routerFor } from '../../server/src/routes/router';
 import { listen, serve } from '../../server/src/server';
 import { readSettings } from '../../server/src/settings';
 import { getDevClock, putDevClock, signDevIdentity } from '../contracts';
+import { localPushGateway } from '../push/gateway';
 import { startDevClock } from './clock';
 import { openDevApple } from './identity';
 
 interface DevServerOptions {
   databaseUrl: string;
   port?: number;
+  logPush?: (line: string) => void;
   /** Lets a caller hand in other parts, such as a log or a gateway of its own. */
   adjust?: (
     parts: ServerParts,
@@ -26,7 +28,13 @@ interface DevServerOptions {
 }
 
 /** The real server on a prepared database, with Apple and the clock stood in for. */
-export async function startDevServer({ databaseUrl, port = 0, adjust, extras }: DevServerOptions) {
+export async function startDevServer({
+  databaseUrl,
+  port = 0,
+  logPush = () => {},
+  adjust,
+  extras,
+}: DevServerOptions) {
   const http = await listen('127.0.0.1', port);
   const url = `http://127.0.0.1:${(http.address() as AddressInfo).port}`;
   const settings = readSettings({
@@ -41,7 +49,9 @@ export async function startDevServer({ databaseUrl, port = 0, adjust, extras }: 
   const db = openDatabase(databaseUrl, log);
   const clock = await startDevClock(db);
   const apple = await openDevApple(db, settings.APPLE_BUNDLE_ID);
+  const localPush = localPushGateway(logPush);
   const usual: ServerParts = {
+    push: localPush.gateway,
     settings,
     log,
     db,
@@ -59,6 +69,7 @@ export async function startDevServer({ databaseUrl, port = 0, adjust, extras }: 
     route(signDevIdentity, async ({ body, now }) => ({
       identityToken: await apple.identityToken(body, now),
     })),
+    localPush.channel,
     route(getDevClock, () => Promise.resolve(clock.reading())),
     route(putDevClock, async ({ body }) => {
       await clock.set(new Date(body.now));

@@ -17,6 +17,7 @@ await runUntilStopped(async () => {
   const server = await startDevServer({
     databaseUrl,
     port: Number(PORT || 4600),
+    logPush: console.log,
     adjust: () => ({ rateScale: RATE_LIMITS === '0' ? Infinity : 1 }),
     async extras(http) {
       vite = await createVite({

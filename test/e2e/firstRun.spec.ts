@@ -22,6 +22,8 @@ test('check 2: 5,000 steps show with a friends rank of #1 of 1', async ({ openPh
   await phone.tap('Continue');
   await phone.tap('Allow');
 
+  await expect(phone.role('img', 'Step 3 of 4')).toBeVisible();
+  await phone.tap('Skip');
   await expect(phone.field('Display name')).toHaveValue('Robin');
   await phone.field('Display name').fill(' R ');
   await phone.tap('Continue');

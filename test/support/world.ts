@@ -1,14 +1,14 @@
-import { dropDatabase } from '../../dev/server/databases';
+import { createDatabase, dropDatabase, throwawayUrl } from '../../dev/server/databases';
 import { startDevServer } from '../../dev/server/devServer';
 import { caller, signIn } from './person';
-import { cloneTemplate } from './templateDatabase';
 
 /** A Wednesday. */
 export const MIDDAY = '2027-03-10T12:00:00.000Z';
 
 /** The real server on a database of its own, with the clock at a fixed midday and no rate limits. */
 export async function startWorld({ now = MIDDAY, adjust = undefined, extras = undefined } = {}) {
-  const databaseUrl = await cloneTemplate();
+  const databaseUrl = throwawayUrl('test');
+  await createDatabase(databaseUrl, process.env.TEMPLATE_DATABASE_URL);
   const running = new Set();
 
   async function addInstance() {

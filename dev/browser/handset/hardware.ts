@@ -23,6 +23,7 @@ export interface Hardware {
   locked: boolean;
   storageFull: boolean;
   token: string | null;
+  pushToken: string;
   /** Null until the phone first runs, when it gets a believable week. */
   healthDays: Record<string, { steps: number; distanceM: number }> | null;
   workouts: (Omit<Workout, 'route'> & { routePoints: number })[];
@@ -43,6 +44,7 @@ export const hardware = keptStore<Hardware>('hardware', {
   locked: false,
   storageFull: false,
   token: null,
+  pushToken: crypto.randomUUID(),
   healthDays: null,
   workouts: [],
   emails: ['Ingrid', 'Wen', 'Noor', 'Aunt Bea'].map(testEmailOf),

@@ -4,6 +4,7 @@ import { AppRegistry, TextInput } from 'react-native';
 import { createApp } from '../../../mobile/App';
 import { httpApi } from '../../../mobile/src/lib/httpApi';
 import { socketChannel } from '../../../mobile/src/lib/socketChannel';
+import { localPushReceiver } from '../../push/receiver';
 import { sampleWeek } from '../../sample/days';
 import { groundedApi, groundedChannel } from './airplane';
 import { appleStandIn } from './apple';
@@ -12,6 +13,7 @@ import { controls } from './controls';
 import { hardware, phoneName } from './hardware';
 import { health, workouts } from './health';
 import { legs } from './legs';
+import { OutlineMap } from './OutlineMap';
 import { locator, pedometer } from './sensors';
 import { sharing } from './sharing';
 import { keychain, storage } from './storage';
@@ -58,7 +60,9 @@ const App = createApp({
     sharing,
     addressBook,
     notifier,
+    MapView: OutlineMap,
   },
+  push: localPushReceiver(api, hardware.getState().pushToken),
 });
 
 AppRegistry.registerComponent('Amblekin', () => App);

@@ -1,6 +1,7 @@
 import type { AddressBook } from './contacts';
 import type { HealthStore } from './health';
 import type { Locator } from './location';
+import type { JourneyMapView } from './map';
 import type { Notifier } from './notifier';
 import type { Pedometer } from './pedometer';
 import type { Sharing } from './sharing';
@@ -27,4 +28,5 @@ export interface Device {
   sharing: Sharing;
   addressBook: AddressBook;
   notifier: Notifier;
+  MapView: JourneyMapView;
 }

@@ -1,7 +1,7 @@
 import { getWalkers } from '@amblekin/core/contracts/live';
 import { useStore } from 'zustand';
 import { useAccount } from '../context/AccountContext';
-import { useNavigator } from './useNavigator';
+import { useOpenTab } from './useNavigator';
 import { useServerQuery } from './useServerQuery';
 
 export const useWalkers = () => useServerQuery(getWalkers, {});
@@ -15,13 +15,9 @@ export const useOwnSessionId = () =>
 
 export function useJoinWalk() {
   const { liveWalk } = useAccount();
-  const navigation = useNavigator();
+  const openTab = useOpenTab();
   return async (sessionId: string, friendId: string) => {
     await liveWalk.join(sessionId, friendId);
-    navigation.navigate(
-      'Home',
-      { screen: 'Walk', params: { screen: 'WalkHome', pop: true } },
-      { pop: true },
-    );
+    openTab({ screen: 'Walk', params: { screen: 'WalkHome', pop: true } });
   };
 }

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AddFriendScreen } from '../screens/AddFriendScreen';
 import { FriendsScreen } from '../screens/FriendsScreen';
 import type { FriendsParams } from './params/friends';
 import { stackOptions } from './stackOptions';
@@ -9,6 +10,7 @@ export function FriendsStack() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="FriendsHome" component={FriendsScreen} />
+      <Stack.Screen name="AddFriend" component={AddFriendScreen} />
     </Stack.Navigator>
   );
 }

@@ -3,16 +3,20 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import CircleUser from 'lucide-react-native/icons/circle-user';
 import Footprints from 'lucide-react-native/icons/footprints';
+import MapIcon from 'lucide-react-native/icons/map';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WalkUnderWayBar } from '../components/walk/WalkUnderWayBar';
 import { useLook } from '../styles/look';
 import { FriendsStack } from './FriendsStack';
+import { GroupsStack } from './GroupsStack';
 import type { TabParams } from './params';
 import { TodayStack } from './TodayStack';
 import { WalkStack } from './WalkStack';
+import { YouStack } from './YouStack';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 const BAR_HEIGHT = 58;
@@ -21,6 +25,8 @@ const tabs = [
   { name: 'Today', Icon: Sun, stack: TodayStack },
   { name: 'Friends', Icon: Users, stack: FriendsStack },
   { name: 'Walk', Icon: Footprints, stack: WalkStack },
+  { name: 'Groups', Icon: MapIcon, stack: GroupsStack },
+  { name: 'You', Icon: CircleUser, stack: YouStack },
 ] as const;
 
 function TabBar(props: BottomTabBarProps) {
@@ -56,7 +62,7 @@ export function HomeTabs() {
           name={name}
           component={stack}
           options={{
-            tabBarLabelStyle: { fontSize: 11 },
+            tabBarLabelStyle: { fontFamily: 'System', fontSize: 11 },
             tabBarIcon: ({ color, focused }) => (
               <Icon color={color} size={24} strokeWidth={focused ? 2.5 : 1.75} />
             ),

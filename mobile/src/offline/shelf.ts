@@ -2,11 +2,13 @@ import type { KeyValueStore } from '../device/storage';
 
 /** One owner's part of storage. */
 export interface Shelf extends KeyValueStore {
+  /** Final: a write that was still on its way is dropped. */
   erase(): Promise<void>;
 }
 
 export function shelfOf(storage: KeyValueStore, owner: string): Shelf {
   const prefix = `${owner}/`;
+  let erased = false;
   const full = (key: string) => prefix + key;
   const short = (key: string) => key.slice(prefix.length);
   const rekeyed = <Value>(entries: Record<string, Value>, rename: (key: string) => string) =>
@@ -15,11 +17,14 @@ export function shelfOf(storage: KeyValueStore, owner: string): Shelf {
 
   return {
     getItem: key => storage.getItem(full(key)),
-    setItem: (key, value) => storage.setItem(full(key), value),
+    setItem: async (key, value) => (erased ? undefined : storage.setItem(full(key), value)),
     getMany: async keys => rekeyed(await storage.getMany(keys.map(full)), short),
-    setMany: entries => storage.setMany(rekeyed(entries, full)),
+    setMany: async entries => (erased ? undefined : storage.setMany(rekeyed(entries, full))),
     removeMany: keys => storage.removeMany(keys.map(full)),
     getAllKeys: async () => (await ownKeys()).map(short),
-    erase: async () => storage.removeMany(await ownKeys()),
+    async erase() {
+      erased = true;
+      await storage.removeMany(await ownKeys());
+    },
   };
 }

@@ -2,6 +2,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
+import { HomeAreaStep } from '../components/onboarding/HomeAreaStep';
 import { OnboardingStep, type StepProps } from '../components/onboarding/OnboardingStep';
 import { NameField } from '../components/you/NameField';
 import { PublicBoardsSwitch } from '../components/you/PublicBoardsSwitch';
@@ -54,7 +55,7 @@ function NameStep(step: StepProps) {
   );
 }
 
-const steps = [HealthStep, MotionStep, NameStep];
+const steps = [HealthStep, MotionStep, HomeAreaStep, NameStep];
 
 export function OnboardingScreen() {
   const { profile } = useAccount();

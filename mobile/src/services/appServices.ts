@@ -1,12 +1,15 @@
+import { startArrivals } from './arrivals';
 import type { Dependencies } from './dependencies';
 import { startPreferences } from './preferences';
 import { startSession } from './session';
 
 export function startServices(dependencies: Dependencies) {
+  const preferences = startPreferences(dependencies.device);
   return {
     ...dependencies,
-    preferences: startPreferences(dependencies.device),
-    session: startSession(dependencies),
+    preferences,
+    arrivals: startArrivals(dependencies.device),
+    session: startSession(dependencies, preferences),
   };
 }
 

@@ -1,10 +1,15 @@
+import { renewSession } from '@amblekin/core/contracts/auth';
 import type { ClientFrame, ServerFrame } from '@amblekin/core/contracts/live';
 import { refusal, Refusal } from '@amblekin/core/contracts/refusals';
-import { MINUTE_MS } from '@amblekin/core/rules/days';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@amblekin/core/rules/days';
+import { jwtDecode } from 'jwt-decode';
 import { createStore } from 'zustand/vanilla';
 import { Unreachable, type Backend } from '../lib/api';
 import type { LiveChannel } from '../lib/liveChannel';
 import type { Dependencies } from './dependencies';
+
+// A session lasts 60 days, so this renews one in use about weekly.
+const RENEW_WITHIN_MS = 53 * DAY_MS;
 
 /** Why now is a good moment to catch up with the server. */
 export type Occasion = 'opened' | 'woken' | 'reconnected' | 'minute';
@@ -52,6 +57,16 @@ export function createConnection(
       }
     },
   };
+
+  chores.push(async function renewIfDue() {
+    const current = line;
+    const endsMs = (jwtDecode(await token()).exp ?? Infinity) * SECOND_MS;
+    if (endsMs - device.clock.now() > RENEW_WITHIN_MS) return;
+    const renewed = await backend.call(renewSession, {});
+    if (!current || current !== line) return;
+    await device.keychain.write(renewed.token);
+    current.token = renewed.token;
+  });
 
   async function sync(occasion: Occasion) {
     await Promise.allSettled(chores.map(async chore => await chore(occasion)));

@@ -52,7 +52,8 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
   }
 
   function sendJoin(sessionId: string) {
-    connection.send({ type: 'join', sessionId, unlisted: outing.getState()?.isPrivate });
+    const walk = outing.getState();
+    connection.send({ type: 'join', sessionId, unlisted: walk?.isPrivate, walkId: walk?.walkId });
     sendSteps();
   }
 

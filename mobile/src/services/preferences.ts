@@ -30,3 +30,5 @@ export function startPreferences({ storage, region }: Device) {
     },
   };
 }
+
+export type Preferences = ReturnType<typeof startPreferences>;

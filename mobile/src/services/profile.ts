@@ -21,7 +21,12 @@ export async function openProfile(
       state.setState(reply.user);
       return reply;
     });
-  const change = (body: ProfileChanges) => adopt(() => backend.call(patchMe, { body }));
+  const change = (changes: ProfileChanges | ((latest: User) => ProfileChanges)) =>
+    adopt(() =>
+      backend.call(patchMe, {
+        body: typeof changes === 'function' ? changes(state.getState()) : changes,
+      }),
+    );
 
   onOccasion(async occasion => {
     if (occasion === 'minute') return;

@@ -8,19 +8,13 @@ import { useUnits } from '../../context/ServicesContext';
 import { useNow } from '../../hooks/useNow';
 import { stylesFor } from '../../styles/look';
 import { corners, gaps } from '../../styles/tokens';
-import {
-  agoLabel,
-  countLabel,
-  distanceLabel,
-  durationLabel,
-  pluralLabel,
-  weekdayLabel,
-} from '../../utils/labels';
+import { agoLabel, countLabel, distanceLabel, pluralLabel, weekdayLabel } from '../../utils/labels';
 import { CountUp } from '../common/CountUp';
-import { Row } from '../common/Layout';
 import { Words } from '../common/Words';
 import { JoinButton } from './JoinButton';
+import { LiveCaption } from './LiveCaption';
 import { PersonLine } from './PersonLine';
+import { walkTimeLabel } from './walkSoFar';
 
 /** Someone off the board has only a name, and perhaps a walk. */
 export type AnyRow = Person & Partial<LiveBoard['rows'][number]>;
@@ -36,7 +30,6 @@ function Line({ row, withDistance }: BoardLineProps) {
   const [nowMs, units] = [useNow(), useUnits()];
   const { walk, rank, steps } = row;
   const notes = [
-    walk && (walk.paused ? 'paused' : durationLabel(walk.elapsedS)),
     withDistance && row.distanceM !== undefined && distanceLabel(row.distanceM, units),
     row.flagged && 'Flagged',
     row.hourly && 'Hourly',
@@ -53,7 +46,7 @@ function Line({ row, withDistance }: BoardLineProps) {
         spoken={[
           rank && `rank ${rank}`,
           steps !== undefined && pluralLabel(steps, 'step'),
-          walk && 'walking now',
+          walk && `walking now, ${walkTimeLabel(walk)}`,
           ...notes,
         ]
           .filter(Boolean)
@@ -67,16 +60,10 @@ function Line({ row, withDistance }: BoardLineProps) {
         }
         value={steps !== undefined && <CountUp key={row.userId} kind="count" value={steps} />}
         caption={
-          <Row gap="xs">
-            {walk && (
-              <Words tone="onLive" style={styles.live}>
-                LIVE
-              </Words>
-            )}
-            <Words kind="caption" style={styles.notes}>
-              {notes.join(' · ')}
-            </Words>
-          </Row>
+          <>
+            {walk && <LiveCaption words={walkTimeLabel(walk)} />}
+            <Words kind="caption">{notes.join(' · ')}</Words>
+          </>
         }
         actions={
           row.liveSessionId && !isMe ? (
@@ -105,14 +92,4 @@ const useStyles = stylesFor(tones => ({
     backgroundColor: tones.highlight,
   },
   rank: { minWidth: 24 },
-  live: {
-    fontSize: 11,
-    fontWeight: '700',
-    paddingHorizontal: 6,
-    paddingVertical: 1,
-    borderRadius: 8,
-    overflow: 'hidden',
-    backgroundColor: tones.live,
-  },
-  notes: { flex: 1 },
 }));

@@ -1,9 +1,10 @@
 import { useWalkers } from '../../hooks/live';
-import { durationLabel, pluralLabel } from '../../utils/labels';
 import { Panel } from '../common/Panel';
 import { Words } from '../common/Words';
 import { JoinButton } from './JoinButton';
+import { LiveCaption } from './LiveCaption';
 import { PersonLine } from './PersonLine';
+import { walkSoFarLabel } from './walkSoFar';
 
 // More would push the ranks off the screen; the boards show everyone.
 const SHOWN = 3;
@@ -19,7 +20,8 @@ export function OutWalking() {
             <Panel key={person.userId} edged style={{ paddingVertical: 0 }}>
               <PersonLine
                 person={person}
-                caption={`Out walking · ${walk.paused ? 'paused' : durationLabel(walk.elapsedS)} · ${pluralLabel(walk.steps, 'step')}`}
+                spoken={`out walking, ${walkSoFarLabel(walk)}`}
+                caption={<LiveCaption words={walkSoFarLabel(walk)} />}
                 actions={<JoinButton person={person} sessionId={liveSessionId} />}
               />
             </Panel>

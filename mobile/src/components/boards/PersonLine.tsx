@@ -1,10 +1,12 @@
 import type { Person } from '@amblekin/core/contracts/fields';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
+import { PersonSheetContext } from '../../context/PersonSheetContext';
 import { gaps } from '../../styles/tokens';
 import { Avatar } from '../common/Avatar';
 import { Column, Row } from '../common/Layout';
+import { Tappable } from '../common/Tappable';
 import { Words } from '../common/Words';
 
 interface PersonLineProps {
@@ -20,9 +22,10 @@ interface PersonLineProps {
   actions?: ReactNode;
 }
 
-/** A person wherever they are listed. */
+/** A person wherever they are listed. Tapping someone else opens their sheet. */
 export function PersonLine({ person, spoken, leading, caption, value, actions }: PersonLineProps) {
   const isMe = useAccount().userId === person.userId;
+  const openSheet = use(PersonSheetContext);
   const name = isMe ? 'You' : person.displayName;
   const label = [name, spoken ?? (typeof caption === 'string' && caption)]
     .filter(Boolean)
@@ -44,9 +47,20 @@ export function PersonLine({ person, spoken, leading, caption, value, actions }:
   );
   return (
     <Row style={{ flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 }}>
-      <Column accessible role="group" aria-label={label} style={ROOM}>
-        {line}
-      </Column>
+      {isMe || !openSheet ? (
+        <Column accessible role="group" aria-label={label} style={ROOM}>
+          {line}
+        </Column>
+      ) : (
+        <Tappable
+          label={label}
+          accessibilityHint="Friend, report and block options"
+          style={ROOM}
+          onPress={() => openSheet({ userId: person.userId, displayName: person.displayName })}
+        >
+          {line}
+        </Tappable>
+      )}
       {actions && <Row>{actions}</Row>}
     </Row>
   );

@@ -10,3 +10,6 @@ export const scopeName = (scope: Scope, me: User) =>
     country: me.homeCountry,
     world: 'World',
   })[scope];
+
+export const nearestHomeName = (me: User) =>
+  me.homeCity ?? me.homeCounty ?? me.homeState ?? me.homeCountry;

@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
+  BottomSheetModalProvider,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
@@ -20,12 +21,14 @@ const useOpenSheets = create(() => 0);
 const TIMING = { duration: MOTION_MS };
 
 /** Wraps the screens, and takes them away from a screen reader while a sheet is up. */
-export function BehindSheets({ children }: { children: ReactNode }) {
+export function SheetHost({ children }: { children: ReactNode }) {
   const covered = useOpenSheets() > 0;
   return (
-    <Column fill aria-hidden={covered}>
-      {children}
-    </Column>
+    <BottomSheetModalProvider>
+      <Column fill aria-hidden={covered}>
+        {children}
+      </Column>
+    </BottomSheetModalProvider>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useAccount, useMe } from '../../context/AccountContext';
+import { nearestHomeName } from '../boards/scopes';
 import { SettingSwitch } from '../common/SettingSwitch';
 
 export function PublicBoardsSwitch() {
   const { profile } = useAccount();
   const me = useMe();
-  const nearest = me.homeCity ?? me.homeCounty ?? me.homeState ?? me.homeCountry;
+  const nearest = nearestHomeName(me);
   return (
     <SettingSwitch
       label="Public boards"

@@ -8,6 +8,7 @@ import Contacts from 'react-native-contacts';
 import Geolocation from 'react-native-geolocation-service';
 import * as Keychain from 'react-native-keychain';
 import { getTimeZone, usesMetricSystem } from 'react-native-localize';
+import * as Maps from 'react-native-maps';
 import Share from 'react-native-share';
 import NativeHealth from '../../../specs/NativeAmblekinHealth';
 import NativeLocation from '../../../specs/NativeAmblekinLocation';
@@ -18,6 +19,7 @@ import { iosAddressBook } from './contacts';
 import { iosHealth, iosWorkouts, type HealthKitModule } from './health';
 import { iosKeychain } from './keychain';
 import { iosLocation } from './location';
+import { iosMap } from './map';
 import { iosNetwork } from './network';
 import { iosNotifier } from './notifier';
 import { iosPedometer } from './pedometer';
@@ -44,4 +46,5 @@ export const iosDevice = (): Device => ({
   sharing: iosSharing(Share, Clipboard),
   addressBook: iosAddressBook(Contacts),
   notifier: iosNotifier(notifee),
+  MapView: iosMap(Maps),
 });

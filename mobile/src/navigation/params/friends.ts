@@ -1,3 +1,4 @@
 export type FriendsParams = {
   FriendsHome: undefined;
+  AddFriend: undefined;
 };

@@ -1,0 +1,3 @@
+import type { JourneyMapView } from '../../../mobile/src/device/map';
+
+export const OutlineMap: JourneyMapView = () => null;

@@ -1,0 +1,5 @@
+export type GroupsParams = {
+  GroupsHome: undefined;
+  GroupDetail: { groupId: string };
+  WeekInLines: { groupId: string };
+};
