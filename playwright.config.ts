@@ -3,6 +3,8 @@ import { systemChromium } from './dev/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
+  // Some states are only there to be looked at.
+  testMatch: process.env.SCREENSHOTS ? '*.{spec,pictures}.ts' : '*.spec.ts',
   globalSetup: './test/e2e/support/setup.ts',
   fullyParallel: true,
   workers: 3,
