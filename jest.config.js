@@ -29,7 +29,7 @@ export default {
       testMatch: ['**/*.test.ts?(x)'],
       transform: { '\\.m?[jt]sx?$': onPhone },
       transformIgnorePatterns: [
-        '/node_modules/(?!.*react-native|@react-navigation|@gorhom|@shopify|jose|react-error-boundary)',
+        '/node_modules/(?!.*react-native|@react-navigation|@gorhom|@shopify|jose|uuid|react-error-boundary)',
       ],
       resolver: './test/support/phoneResolver.cjs',
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],

@@ -53,7 +53,7 @@ export async function openAccount(
   const liveWalk = await startLiveWalk(parts, walks.recorder, ownSteps);
   const watchRelay = await startWatchRelay(parts, { walks, ownSteps, preferences });
   const notices = await startNotices(parts, dependencies.push);
-  keepBoardsLive(parts);
+  const stopBoardUpdates = keepBoardsLive(parts);
 
   return {
     ...parts,
@@ -67,6 +67,7 @@ export async function openAccount(
       liveWalk.close();
       notices.close();
       connection.close();
+      stopBoardUpdates();
       cache.close();
       await Promise.allSettled([walks.close(), watchRelay.close(), device.notifier.clearAll()]);
     },

@@ -102,6 +102,16 @@ export async function openOwnSteps({ device, shelf, outing }: AccountParts) {
     if (walk && (mark?.walkId !== walk.walkId || mark.date !== today())) {
       // Steps that arrive just after midnight are today's. After a longer gap Health has to say.
       const isUnbroken = before?.walkId === walk.walkId && walk.elapsedS - before.elapsedS <= 10;
+      if (isUnbroken && mark) {
+        // Health lags a walk, so yesterday keeps its part of it until the next reading.
+        const reached = mark.total + before.steps - mark.walkSteps;
+        saved.setState(({ stepsByDate }) => ({
+          stepsByDate: {
+            ...stepsByDate,
+            [mark.date]: Math.max(stepsByDate[mark.date] ?? 0, reached),
+          },
+        }));
+      }
       note(walk.walkId, isUnbroken ? before.steps : walk.steps);
       if (!isUnbroken)
         void read().then(

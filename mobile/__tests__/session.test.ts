@@ -1,0 +1,101 @@
+import { renewSession, signOut } from '@amblekin/core/contracts/auth';
+import { deleteMe, getMe } from '@amblekin/core/contracts/me';
+import { getNotices, markNoticesShown } from '@amblekin/core/contracts/notices';
+import { putSteps } from '@amblekin/core/contracts/steps';
+import { DAY_MS } from '@amblekin/core/rules/days';
+import { idOf } from '../../test/stand-ins/memoryApi';
+import { phonePerTest } from '../../test/support/testPhone';
+
+const phone = phonePerTest();
+
+test('a token left by an earlier install signs nobody in', async () => {
+  await phone.signIn();
+  phone.state.disk.clear();
+  await phone.launch();
+  expect([phone.status(), phone.state.token]).toEqual(['signedOut', null]);
+});
+
+test('a locked keychain keeps the person signed in, and requests resume once it opens', async () => {
+  await phone.signIn();
+  phone.state.locked = true;
+  await phone.launch();
+  expect([phone.status(), phone.api.sentTo(getMe).length]).toEqual(['signedIn', 1]);
+  phone.state.locked = false;
+  await phone.fire('front', true);
+  expect(phone.api.sentTo(getMe)).toHaveLength(2);
+});
+
+test('a 401 signs out with a reason, and the queue waits for the next sign-in', async () => {
+  phone.state.healthDays['2027-03-10'] = { steps: 3000 };
+  phone.api.refuse(putSteps, 'signed-out');
+  await phone.signIn();
+  expect(phone.services.session.state.getState()).toEqual({
+    status: 'signedOut',
+    problem: expect.stringMatching(/sign in again/),
+  });
+  expect(phone.channel.handlers).toBeNull();
+
+  phone.state.healthDays = {};
+  phone.api.mend(putSteps);
+  await phone.signIn();
+  expect(phone.api.sentTo(putSteps).map(request => request.body.days[0].steps)).toEqual([3000]);
+});
+
+test('signing out ends the session on the server, closes the socket and leaves no timer', async () => {
+  await phone.signIn();
+  await phone.services.session.signOut();
+  await phone.pass(5000);
+  expect([phone.api.sentTo(signOut).length, phone.state.token, phone.channel.handlers]).toEqual([
+    1,
+    null,
+    null,
+  ]);
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test('a token past its first week is renewed', async () => {
+  const tokenEnding = days =>
+    `header.${btoa(JSON.stringify({ exp: (Date.now() + days * DAY_MS) / 1000 }))}.Ada`;
+  await phone.signIn();
+  const [known, send, fresh] = [phone.state.token, phone.api.send, tokenEnding(60)];
+  phone.api.send = (endpoint, request) => send(endpoint, request, known);
+  phone.api.answer(renewSession, { token: fresh });
+  phone.state.token = tokenEnding(20);
+  await phone.launch();
+  await phone.fire('front', true);
+  expect([phone.state.token, phone.api.sentTo(renewSession).length]).toEqual([fresh, 1]);
+});
+
+test('deleting an account erases what the phone kept for it, but only once the server agrees', async () => {
+  const keptForAda = () => [...phone.state.disk.keys()].filter(key => key.includes(idOf('Ada')));
+  phone.state.healthDays['2027-03-10'] = { steps: 3000 };
+  await phone.signIn();
+  phone.api.fail(deleteMe);
+  await expect(phone.services.session.deleteAccount({ eraseWalks: false })).rejects.toThrow(
+    /offline/,
+  );
+  expect([phone.status(), keptForAda().length > 0]).toEqual(['signedIn', true]);
+
+  phone.api.mend(deleteMe);
+  await phone.services.session.deleteAccount({ eraseWalks: false });
+  await phone.pass(5000);
+  expect([phone.status(), keptForAda()]).toEqual(['signedOut', []]);
+});
+
+test('a notice is shown once, even when the server never hears that it was', async () => {
+  const notice = {
+    id: idOf('notice'),
+    kind: 'friendRequest',
+    title: 'Ben wants to be friends',
+    body: '',
+    path: '/friends',
+  };
+  phone.api.answer(getNotices, { notices: [notice] });
+  phone.api.fail(markNoticesShown);
+  await phone.signIn();
+  phone.channel.hear({ type: 'noticesWaiting' });
+  await phone.fire('wake');
+  await phone.launch();
+  expect(phone.api.sentTo(getNotices)).toHaveLength(4);
+  expect(phone.state.banners.map(banner => banner.title)).toEqual([notice.title]);
+});
