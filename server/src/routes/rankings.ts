@@ -1,11 +1,13 @@
 import { getBoard, getStandings } from '@amblekin/core/contracts/rankings';
 import type { ServerParts } from '../parts';
-import { standingsOf, wholeBoard } from '../queries/rankings';
+import { boardPage, ownStandings, standingsOf } from '../queries/rankings';
 import { route } from './route';
 
 export const rankingRoutes = ({ db }: ServerParts) => [
-  route(getStandings, ({ userId, now }) => standingsOf(db, userId, now)),
+  route(getStandings, async ({ userId, now }) =>
+    ownStandings(await standingsOf(db, [userId], now), userId),
+  ),
   route(getBoard, ({ userId, params, query, now }) =>
-    wholeBoard(db, userId, params.scope, query.period, now),
+    boardPage(db, userId, { params, query }, now),
   ),
 ];

@@ -1,0 +1,75 @@
+// SQL fragments that read the public boards. docs/rankings.md explains the tree.
+import { scope, type Scope } from '@amblekin/core/contracts/rankings';
+import { blockedWith } from './visibility';
+
+export type PublicScope = Exclude<Scope, 'friends'>;
+
+const perScope = (sql: (one: PublicScope) => string) =>
+  scope.exclude(['friends']).options.map(sql).join(', ');
+
+/** A board's id, from a row of `users` or `standings`. */
+export const boardOf = (row: string, one: PublicScope) =>
+  one === 'world' ? '0' : `${row}.${one}_board`;
+
+export const orderOf = (row: string) => `${row}.minus_steps, ${row}.updated_at, ${row}.user_id`;
+
+const sharesBoard = (viewer: string, one: PublicScope) =>
+  `${boardOf('s', one)} = ${boardOf(viewer, one)}`;
+
+/**
+ * A table of `scope`, `ahead` and `size` for the viewer's boards, without those hidden by a block.
+ * `mark` is a position in the order, with the columns of `standings`. If it has only a period,
+ * `ahead` is null.
+ */
+export function placingsAt(viewer: string, mark: string) {
+  const isAhead = `(${orderOf('s')}) < (${orderOf(mark)})`;
+  const peopleIn = (shift: number, nodes: string) => `(
+    SELECT coalesce(sum(people), 0) FROM board_counts
+    WHERE board = own.board AND period = ${mark}.period AND shift = ${shift} AND ${nodes})`;
+  const isEarlier = (shift: number) => `node < ${mark}.bucket >> ${shift}`;
+  const isEarlierSibling = (shift: number) =>
+    `${isEarlier(shift)} AND node >= (${mark}.bucket >> ${shift + 6}) << 6`;
+
+  return `(
+    SELECT own.scope, ${peopleIn(12, 'true')} - own.hidden AS size,
+      CASE WHEN ${mark}.bucket IS NOT NULL THEN
+        ${peopleIn(12, isEarlier(12))} + ${peopleIn(6, isEarlierSibling(6))} + ${peopleIn(0, isEarlierSibling(0))}
+        + own.ahead_in_bucket - own.hidden_ahead
+      END AS ahead
+    FROM (
+      SELECT ${perScope(one => `count(*) FILTER (WHERE ${sharesBoard(viewer, one)}) AS ${one}`)}
+      FROM standings s WHERE s.period = ${mark}.period AND s.bucket = ${mark}.bucket AND ${isAhead}
+    ) near, (
+      SELECT ${perScope(
+        one => `count(*) FILTER (WHERE ${sharesBoard(viewer, one)}) AS ${one},
+          count(*) FILTER (WHERE ${sharesBoard(viewer, one)} AND ${isAhead}) AS ${one}_ahead`,
+      )}
+      FROM standings s WHERE s.period = ${mark}.period AND s.user_id = ANY (ARRAY ${blockedWith(`${viewer}.id`)})
+    ) blocked, LATERAL (
+      VALUES ${perScope(one => `('${one}', ${boardOf(viewer, one)}, near.${one}, blocked.${one}, blocked.${one}_ahead)`)}
+    ) own (scope, board, ahead_in_bucket, hidden, hidden_ahead)
+    WHERE own.board IS NOT NULL)`;
+}
+
+/**
+ * The first `limit` standings after `mark` that no block hides from the viewer. The counts say
+ * which buckets hold them, allowing for a first bucket that is used up and for every block.
+ */
+export function standingsAfter(viewer: string, one: PublicScope, mark: string, limit: string) {
+  const blocked = blockedWith(`${viewer}.id`);
+  const enough = `${limit} + (SELECT count(*) FROM ${blocked} blocked)`;
+  return `(
+    SELECT s.* FROM (
+      SELECT node, people, sum(people) FILTER (WHERE node > ${mark}.bucket) OVER (ORDER BY node) - people AS passed
+      FROM board_counts
+      WHERE board = ${boardOf(viewer, one)} AND period = ${mark}.period AND shift = 0 AND node >= ${mark}.bucket
+      ORDER BY node LIMIT ${enough} + 1
+    ) leaf, LATERAL (
+      SELECT s.period, s.bucket, ${orderOf('s')} FROM standings s
+      WHERE s.period = ${mark}.period AND s.bucket = leaf.node AND (${orderOf('s')}) > (${orderOf(mark)})
+        AND ${sharesBoard(viewer, one)}
+      ORDER BY ${orderOf('s')} LIMIT least(leaf.people, ${enough})
+    ) s
+    WHERE coalesce(leaf.passed, 0) < ${enough} AND s.user_id NOT IN ${blocked}
+    ORDER BY ${orderOf('s')} LIMIT ${limit})`;
+}
