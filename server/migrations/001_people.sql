@@ -3,7 +3,7 @@
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   apple_subject text NOT NULL,
-  display_name text NOT NULL,
+  display_name text NOT NULL DEFAULT 'Walker ' || (1000 + floor(random() * 9000)),
   -- The conversion raises an error for a zone that this PostgreSQL does not know.
   time_zone text NOT NULL CHECK (timestamptz 'epoch' AT TIME ZONE time_zone IS NOT NULL),
   home_city text,

@@ -17,6 +17,7 @@ CREATE INDEX ON live_sessions (started_at) WHERE status = 'active';
 CREATE TABLE live_participants (
   session_id uuid NOT NULL REFERENCES live_sessions ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  walk_id uuid NOT NULL,
   unlisted boolean NOT NULL DEFAULT false,
   steps integer NOT NULL DEFAULT 0,
   elapsed_s integer NOT NULL DEFAULT 0,

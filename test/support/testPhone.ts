@@ -31,7 +31,10 @@ export function phonePerTest() {
 
     /** Starts the app. Called again, it kills the running one first. */
     async launch(start = startServices) {
+      // Clearing the timers also winds the fake clock back.
+      const nowMs = Date.now();
       jest.clearAllTimers();
+      jest.setSystemTime(nowMs);
       const fresh = fakeDevice();
       Object.assign(fresh.state, phone.state);
       Object.assign(phone, fresh);

@@ -19,7 +19,7 @@ const SLURS = new Set([
 ]);
 
 // Real names that are spelt as a slur is, once accents are folded.
-const REAL_NAMES = new Set(['kike', 'niger', 'nigar', 'niga', 'fuk']);
+const REAL_NAMES = new Set(['kike', 'niger', 'nigar', 'niga', 'fu', 'fuk', 'fuc']);
 
 const matcher = new RegExpMatcher({
   ...new DataSet<{ originalWord: string }>()
@@ -29,7 +29,7 @@ const matcher = new RegExpMatcher({
   ...englishRecommendedTransformers,
 });
 
-const ENDING = /^(s|z|ed|er|ers|ing|got|gots)?$/;
+const ENDING = /^(s|ed|er|ers|ing|got|gots)?$/;
 
 /** Whether a whole word is a slur. One inside a longer word, as in Scunthorpe or Fagan, is not. */
 export function hasSlur(text: string): boolean {

@@ -4,10 +4,17 @@ import type { ServerParts } from '../parts';
 import { appleAssociation } from './appleAssociation';
 import { framed, type PublicPage } from './frame';
 import { invitePage } from './invite';
+import { privacyPage } from './privacy';
+import { termsPage } from './terms';
 import { walkLinkPages } from './walkLink';
 
 export function pagesRouter(parts: ServerParts): Router {
-  const pages: PublicPage[] = [invitePage, ...walkLinkPages(parts)];
+  const pages: PublicPage[] = [
+    invitePage,
+    privacyPage(parts.settings),
+    termsPage(parts.settings),
+    ...walkLinkPages(parts),
+  ];
   const router = Router();
   const limiter = limitRate(parts.rateScale);
   for (const { path, render } of pages) {

@@ -102,20 +102,21 @@ export async function joinLiveSession(
   const sessionId = await welcomingSession(tx, userId, asked.sessionId, now);
   if (await keepSeat(tx, userId, sessionId, now)) return undefined;
   await unseat(tx, 'user_id = $2', [now, userId], sessionId);
+  const walkId = asked.walkId ?? sessionId;
   const seat = await tx.one<{ listed: boolean }>(
-    `INSERT INTO live_participants AS p (session_id, user_id, unlisted, stored_at_join, joined_at, counted_at, heard_at)
-     SELECT $1, u.id, $3, coalesce(s.steps, 0), $4, $4, $4 FROM users u
+    `INSERT INTO live_participants AS p (session_id, user_id, walk_id, unlisted, stored_at_join, joined_at, counted_at, heard_at)
+     SELECT $1, u.id, $5, $3, coalesce(s.steps, 0), $4, $4, $4 FROM users u
      LEFT JOIN step_snapshots s ON s.user_id = u.id AND s.date = ${localDateOf('u', '$4')}
      WHERE u.id = $2
      ON CONFLICT (session_id, user_id) DO UPDATE SET
-       left_at = NULL, heard_at = $4, unlisted = $3, stored_at_join = excluded.stored_at_join,
+       left_at = NULL, heard_at = $4, walk_id = $5, unlisted = $3, stored_at_join = excluded.stored_at_join,
        steps = 0, elapsed_s = 0, paused = false, today_steps = 0, alone_steps = NULL, alone_s = NULL
      RETURNING ${SHOWN_TO_AUDIENCE} AS listed`,
-    [sessionId, userId, asked.unlisted ?? false, now],
+    [sessionId, userId, asked.unlisted ?? false, now, walkId],
   );
   await announce(tx, 'walks', [sessionId]);
   if (seat.listed) await announce(tx, 'steps', [userId]);
-  return { sessionId, listed: seat.listed, walkId: asked.walkId ?? sessionId };
+  return { sessionId, listed: seat.listed, walkId };
 }
 
 /** Tells partners that someone joined them, and the rest of the audience that they are out. */

@@ -53,8 +53,7 @@ export async function raiseNotice(tx: Queryable, userIds: string[], notice: NewN
   );
 }
 
-const seatOf = (userId: string) =>
-  `SELECT FROM live_participants p WHERE p.session_id = n.session_id AND p.user_id = ${userId}`;
+const seatOf = (userId: string) => `SELECT FROM live_participants p WHERE p.user_id = ${userId}`;
 
 /** The notices that `which` picks, less those that are no longer true. $1 is the time. */
 const stillTrue = (which: string) => `
@@ -63,8 +62,9 @@ const stillTrue = (which: string) => `
   FROM notices n LEFT JOIN users actor ON actor.id = n.actor_id LEFT JOIN groups g ON g.id = n.group_id
   WHERE ${which} AND (actor.id IS NULL OR ${maySee('n.user_id', 'actor')}) AND CASE
     WHEN n.kind = 'friendWalking' THEN
-      actor.id IN ${watchedBy('n.user_id')} AND EXISTS (${seatOf('actor.id')} AND ${isListed('p', 'actor', '$1')})
-    WHEN n.session_id IS NOT NULL THEN EXISTS (${seatOf('n.user_id')} AND ${isSeated('p', '$1')})
+      actor.id IN ${watchedBy('n.user_id')} AND EXISTS (${seatOf('actor.id')} AND ${isListed('p', 'actor', '$1')}
+        AND n.once_key = concat_ws(' ', actor.id, p.walk_id))
+    WHEN n.session_id IS NOT NULL THEN EXISTS (${seatOf('n.user_id')} AND p.session_id = n.session_id AND ${isSeated('p', '$1')})
     WHEN n.kind = 'friendRequest' THEN EXISTS (
       SELECT FROM friendships WHERE requester_id = actor.id AND addressee_id = n.user_id AND status = 'pending')
     ELSE (n.kind <> 'groupInvite') = EXISTS (SELECT FROM memberships WHERE group_id = g.id AND user_id = n.user_id)

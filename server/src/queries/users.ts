@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import type { ProfileChanges, User } from '@amblekin/core/contracts/me';
 import type { Queryable } from '../database/pool';
 
@@ -26,12 +25,11 @@ export const userForAppleSubject = (
   now: Date,
 ) =>
   db.maybe<User>(
-    `INSERT INTO users (apple_subject, display_name, time_zone, created_at, email_digest)
-     VALUES ($1, $2, $3, $4, $5)
+    `INSERT INTO users (apple_subject, time_zone, created_at, email_digest) VALUES ($1, $2, $3, $4)
      ON CONFLICT (apple_subject) WHERE deleted_at IS NULL
-     DO UPDATE SET email_digest = coalesce($5, users.email_digest) WHERE users.suspended_at IS NULL
+     DO UPDATE SET email_digest = coalesce($4, users.email_digest) WHERE users.suspended_at IS NULL
      RETURNING ${USER_FIELDS}`,
-    [subject, `Walker ${randomInt(1000, 10000)}`, timeZone, now, emailDigest],
+    [subject, timeZone, now, emailDigest],
   );
 
 export const changeProfile = (db: Queryable, userId: string, changes: ProfileChanges) =>
