@@ -43,12 +43,14 @@ export function startSketch(maxPoints: number) {
   // The newest point, while it is too near the last kept one to be kept itself.
   let tip: LinePoint | undefined;
   let spacingM = 1;
+  let drawn: ShapePoint[] | undefined;
 
   function place(given: LinePoint) {
     const point: LinePoint = tip?.startsSegment ? { ...given, startsSegment: true } : given;
     const last = kept.at(-1);
     tip = last && gapBetween(last, point) < spacingM ? point : undefined;
     if (!tip) kept.push(point);
+    drawn = undefined;
   }
   const line = () => (tip ? [...kept, tip] : kept);
 
@@ -64,7 +66,8 @@ export function startSketch(maxPoints: number) {
         crowded.forEach(place);
       }
     },
-    drawing: (): ShapePoint[] => fitToUnitSquare(line()),
+    /** The same array until the route grows. */
+    drawing: () => (drawn ??= fitToUnitSquare(line())),
   };
 }
 

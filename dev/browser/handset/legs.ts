@@ -34,7 +34,9 @@ const state = keptStore<Legs>('legs', {
 
 /** One fix for each second that passes while the app listens. */
 const secondPassed = signal<[Fix]>();
-const sensorClock = { now: () => clock.now() + state.getState().aheadMs };
+// While several seconds are played at once, the clock reads as each of them in turn.
+let playingMs: number | undefined;
+const sensorClock = { now: () => playingMs ?? clock.now() + state.getState().aheadMs };
 
 function positionAt(alongS: number): GeoPoint {
   const { points, loops } = chosenTrack.getState();
@@ -82,7 +84,11 @@ function play(seconds: number, isMoving: boolean) {
       };
     });
   }
-  for (const fix of fixes.slice(1)) secondPassed.emit(fix);
+  for (const fix of fixes.slice(1)) {
+    playingMs = fix.t;
+    secondPassed.emit(fix);
+  }
+  playingMs = undefined;
 }
 
 /** Once a fast walk is over, the sensors' clock falls back in with the phone's. */

@@ -6,6 +6,9 @@ import { askPermission } from './systemDialog';
 
 const hasMotion = () => hardware.getState().motion === 'granted';
 const hasFix = () => hardware.getState().location === 'granted';
+// Only location updates keep a locked phone's app awake.
+const isAwake = () =>
+  !hardware.getState().locked || !['unasked', 'denied'].includes(hardware.getState().location);
 const accessOf = (location: Hardware['location']) =>
   location === 'noSignal' ? 'granted' : location;
 
@@ -13,7 +16,7 @@ export const pedometer: Pedometer = {
   access: () => Promise.resolve(hardware.getState().motion),
   requestAccess: () => askPermission('motion'),
   watch: (fromMs, onSteps) =>
-    legs.eachSecond(fix => hasMotion() && onSteps(legs.stepsBetween(fromMs, fix.t))),
+    legs.eachSecond(fix => hasMotion() && isAwake() && onSteps(legs.stepsBetween(fromMs, fix.t))),
   stepsBetween: (fromMs, toMs) =>
     hasMotion()
       ? Promise.resolve(legs.stepsBetween(fromMs, toMs))

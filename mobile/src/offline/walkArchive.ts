@@ -1,33 +1,77 @@
-import { person } from '@amblekin/core/contracts/fields';
-import { z } from 'zod';
-import { openSavedState } from './savedState';
-import type { Shelf } from './shelf';
+import { inTurn } from '@amblekin/core/rules/inTurn';
+import { parseStored } from '@amblekin/core/rules/json';
+import type { RoutePoint } from '@amblekin/core/rules/walkDistance';
+import { mondayOf } from '@amblekin/core/rules/weeks';
+import type { KeyValueStore } from '../device/storage';
+import { finishedWalk, packRoute, unpackRoute, type FinishedWalk } from './storedWalk';
 
-const storedWalk = z.object({
-  id: z.string(),
-  state: z.enum(['recording', 'paused', 'finished']),
-  startedAt: z.number(),
-  endedAt: z.number(),
-  durationS: z.number(),
-  steps: z.number(),
-  distanceM: z.number(),
-  route: z.array(
-    z.object({ lat: z.number(), lon: z.number(), t: z.number(), accuracyM: z.number() }),
-  ),
-  healthSaved: z.boolean(),
-  isPrivate: z.boolean(),
-  company: z.object({ sessionId: z.string(), partners: z.array(person) }).nullable(),
-});
-export type Walk = z.infer<typeof storedWalk>;
+const WALKS_PER_PAGE = 20;
 
-export async function openWalkArchive(shelf: Shelf) {
-  const state = await openSavedState(shelf, 'finished', z.record(z.string(), storedWalk), {});
+// The keys themselves put walks in order, so there is no index whose loss could hide them all.
+const WALK_KEY = /^walk\/\d{4}-\d\d-\d\d\//;
+const walkKey = ({ date, startedAt, id }: FinishedWalk) =>
+  `walk/${date}/${Math.round(startedAt)}/${id}`;
+const weekOfKey = (key: string) => mondayOf(key.split('/')[1] ?? '');
+const routeKey = (walkId: string) => `route/${walkId}`;
+const deletedKey = (walkId: string) => `deleted/${walkId}`;
+
+/** Finished walks. `onChange` is awaited after each write. */
+export async function openWalkArchive(shelf: KeyValueStore, onChange: () => unknown) {
+  const newestFirst = (unsorted: string[]) => unsorted.sort().reverse();
+  let keys = newestFirst((await shelf.getAllKeys()).filter(key => WALK_KEY.test(key)));
+  const keyOf = (walkId: string) => keys.find(key => key.endsWith(`/${walkId}`));
+  const turn = inTurn();
+
+  async function change(write: () => Promise<void>) {
+    await turn(write);
+    await onChange();
+  }
+
+  async function read(walkId: string) {
+    const key = keyOf(walkId);
+    return (key && parseStored(finishedWalk, await shelf.getItem(key))) || null;
+  }
+
   return {
-    state,
-    keep(walk: Walk) {
-      state.setState({ [walk.id]: walk });
-      return state.written();
+    read,
+    route: async (walkId: string) => unpackRoute(await shelf.getItem(routeKey(walkId))) ?? [],
+
+    wasKept: async (walkId: string) =>
+      Boolean(keyOf(walkId) ?? (await shelf.getItem(deletedKey(walkId)))),
+
+    /** Whole weeks of walks, newest first, so that each week's total is complete. */
+    async page(from = 0) {
+      const last = keys[from + WALKS_PER_PAGE - 1];
+      const weekStart = last ? `walk/${weekOfKey(last)}` : '';
+      const next = keys.findIndex(key => key < weekStart);
+      const wanted = keys.slice(from, next < 0 ? undefined : next);
+      const texts = await shelf.getMany(wanted);
+      const walks = wanted.flatMap(key => parseStored(finishedWalk, texts[key]) ?? []);
+      return { walks, unreadable: wanted.length - walks.length, next: next < 0 ? null : next };
     },
+
+    keep: (walk: FinishedWalk, route: RoutePoint[]) =>
+      change(async () => {
+        const key = walkKey(walk);
+        await shelf.setMany({ [routeKey(walk.id)]: packRoute(route), [key]: JSON.stringify(walk) });
+        keys = newestFirst([...keys, key]);
+      }),
+
+    /** Does nothing to a walk that has been deleted meanwhile. */
+    amend: (walkId: string, changes: Partial<FinishedWalk>) =>
+      change(async () => {
+        const walk = await read(walkId);
+        if (walk) await shelf.setItem(walkKey(walk), JSON.stringify({ ...walk, ...changes }));
+      }),
+
+    remove: (walk: FinishedWalk) =>
+      change(async () => {
+        const key = walkKey(walk);
+        // The watch may deliver a walk again at any time.
+        if (walk.on === 'watch') await shelf.setItem(deletedKey(walk.id), 'true');
+        await shelf.removeMany([key, routeKey(walk.id)]);
+        keys = keys.filter(other => other !== key);
+      }),
   };
 }
 

@@ -1,70 +1,52 @@
-import { drawRoute } from '@amblekin/core/rules/routeArt';
+import History from 'lucide-react-native/icons/history';
+import { useState } from 'react';
 import { useStore } from 'zustand';
-import { PillButton } from '../components/common/Buttons';
-import { Figures } from '../components/common/Figures';
-import { NothingYet } from '../components/common/NothingYet';
+import { IconButton, PillButton } from '../components/common/Buttons';
 import { Page } from '../components/common/Page';
-import { Panel } from '../components/common/Panel';
-import { Words } from '../components/common/Words';
 import { Partners } from '../components/friends/Partners';
-import { ShapeDrawing } from '../components/walk/ShapeDrawing';
+import { LiveRoute, WatchFace } from '../components/walk/LiveRoute';
+import { PrivateWalkSwitch } from '../components/walk/PrivateWalkSwitch';
+import { RecentWalks } from '../components/walk/RecentWalks';
+import { AccessNotes, RecordingNotes } from '../components/walk/RecordingNotes';
+import { WalkMeter, WatchMeter } from '../components/walk/WalkMeter';
 import { useAccount } from '../context/AccountContext';
-import { useUnits } from '../context/ServicesContext';
 import { useHasPartners } from '../hooks/live';
 import type { ScreenProps } from '../navigation/params';
-import { useLook } from '../styles/look';
-import { countLabel, distanceLabel, paceLabel, timerLabel } from '../utils/labels';
 
 export function WalkScreen({ navigation }: ScreenProps<'WalkHome'>) {
-  const { recorder } = useAccount().walks;
-  const [walk, units, tones, hasPartners] = [
-    useStore(recorder.state),
-    useUnits(),
-    useLook(),
-    useHasPartners(),
-  ];
+  const { outing, walks } = useAccount();
+  const walkingOn = useStore(outing, walk => walk?.on);
+  const hasPartners = useHasPartners();
+  const [isPrivate, setPrivate] = useState(false);
+  const history = (
+    <IconButton icon={History} label="History" onPress={() => navigation.navigate('History')} />
+  );
 
-  async function finish() {
-    const walkId = await recorder.finish();
-    if (walkId) navigation.navigate('WalkSummary', { walkId });
-  }
-
-  if (!walk) {
+  if (!walkingOn) {
+    const start = (
+      <>
+        <PrivateWalkSwitch on={isPrivate} onChange={setPrivate} />
+        <PillButton label="Start" onPress={() => walks.recorder.start({ isPrivate })} />
+      </>
+    );
     return (
-      <Page
-        title="Walk"
-        footer={<PillButton label="Start" onPress={() => recorder.start({ isPrivate: false })} />}
-      >
-        <NothingYet
-          title="Ready when you are"
-          hint="Friends can join you from anywhere, and your route becomes a drawing."
-        />
+      <Page title="Walk" action={history} footer={start}>
+        <AccessNotes />
+        <RecentWalks />
       </Page>
     );
   }
-  const meter = (
-    <Panel>
-      <Words kind="hero" centred>
-        {timerLabel(walk.durationS)}
-      </Words>
-      <Figures
-        figures={{
-          Steps: countLabel(walk.steps),
-          Distance: distanceLabel(walk.distanceM, units),
-          Pace: paceLabel(walk.durationS, walk.distanceM, units),
-        }}
-      />
-      <PillButton label="Finish" onPress={finish} />
-    </Panel>
-  );
+
+  const onPhone = walkingOn === 'phone';
+  const showSummary = (walkId: string) => navigation.navigate('WalkSummary', { walkId });
   return (
-    <Page title={hasPartners ? 'Walking together' : 'Live walk'} footer={meter}>
-      <ShapeDrawing
-        points={drawRoute(walk.route)}
-        label="Your route so far"
-        colour={tones.accent}
-        size={260}
-      />
+    <Page
+      title={hasPartners ? 'Walking together' : 'Live walk'}
+      action={history}
+      footer={onPhone ? <WalkMeter onFinished={showSummary} /> : <WatchMeter />}
+    >
+      {onPhone && <RecordingNotes />}
+      {onPhone ? <LiveRoute /> : <WatchFace />}
       <Partners />
     </Page>
   );

@@ -1,45 +1,70 @@
-import { deviceDate } from '@amblekin/core/rules/days';
-import { ART_MIN_POINTS, drawRoute } from '@amblekin/core/rules/routeArt';
-import { useStore } from 'zustand';
-import { Figures } from '../components/common/Figures';
+import { useEffect } from 'react';
+import { ButtonPair } from '../components/common/Buttons';
+import { Loaded } from '../components/common/Loaded';
+import { NothingYet } from '../components/common/NothingYet';
 import { Page } from '../components/common/Page';
-import { Panel } from '../components/common/Panel';
 import { Words } from '../components/common/Words';
-import { ShapeDrawing } from '../components/walk/ShapeDrawing';
+import { DeleteWalkButton } from '../components/walk/DeleteWalkButton';
+import { PastPartners } from '../components/walk/PastPartners';
+import { ShareLinkButton, SharePictureButton } from '../components/walk/ShareButtons';
+import { WalkArt } from '../components/walk/WalkArt';
+import { WalkFacts } from '../components/walk/WalkFacts';
+import { WorkoutNote } from '../components/walk/WorkoutNote';
 import { useAccount } from '../context/AccountContext';
-import { useUnits } from '../context/ServicesContext';
+import { useFinishedWalk } from '../hooks/walks';
+import { toastProblem } from '../lib/toast';
 import type { ScreenProps } from '../navigation/params';
-import { useLook } from '../styles/look';
-import { countLabel, distanceLabel, timerLabel, weekdayLabel } from '../utils/labels';
+import { weekdayLabel } from '../utils/labels';
 
-export function WalkSummaryScreen({ route }: ScreenProps<'WalkSummary'>) {
-  const walk = useStore(useAccount().walks.archive.state, walks => walks[route.params.walkId]);
-  const [units, tones] = [useUnits(), useLook()];
-  if (!walk) return null;
-  return (
-    <Page title={`${weekdayLabel(deviceDate(walk.startedAt))} walk`}>
-      {walk.route.length >= ART_MIN_POINTS && (
-        <Panel style={{ backgroundColor: tones.canvas }}>
-          <ShapeDrawing
-            points={drawRoute(walk.route)}
-            label="Route art of this walk"
-            colour={tones.main}
-            size="100%"
-          />
-        </Panel>
+export function WalkSummaryScreen({ navigation, route }: ScreenProps<'WalkSummary'>) {
+  const { walks } = useAccount();
+  const query = useFinishedWalk(route.params.walkId);
+  const walk = query.data;
+
+  useEffect(() => {
+    if (walk?.stepsFromHealth) walks.catchUpWithHealth(walk).catch(toastProblem);
+  }, [walk, walks]);
+
+  if (!walk) {
+    return (
+      <Page title="Walk summary">
+        <Loaded query={query}>
+          {() => <NothingYet title="This walk is gone" hint="It is no longer on this iPhone." />}
+        </Loaded>
+      </Page>
+    );
+  }
+
+  const actions = (
+    <>
+      <ButtonPair>
+        {walk.thumbnail && <ShareLinkButton walk={walk} />}
+        <DeleteWalkButton walk={walk} onDeleted={() => navigation.goBack()} />
+      </ButtonPair>
+      {walk.thumbnail && (
+        <Words kind="caption" centred>
+          A link shows the shape only: no map, no coordinates.
+        </Words>
       )}
-      <Panel>
-        <Figures
-          figures={{
-            Time: timerLabel(walk.durationS),
-            Steps: countLabel(walk.steps),
-            Distance: distanceLabel(walk.distanceM, units),
-          }}
+    </>
+  );
+  return (
+    <Page
+      title={`${weekdayLabel(walk.date)} walk`}
+      action={walk.thumbnail && <SharePictureButton walk={walk} />}
+      footer={actions}
+    >
+      {walk.thumbnail ? (
+        <WalkArt walk={walk} />
+      ) : (
+        <NothingYet
+          title="No route art this time"
+          hint="A drawing needs precise location, a GPS signal and a little distance."
         />
-      </Panel>
-      <Words tone="quiet" centred>
-        {walk.healthSaved ? 'Saved to Apple Health' : 'Not in Apple Health'}
-      </Words>
+      )}
+      <WalkFacts walk={walk} />
+      <WorkoutNote walk={walk} />
+      {walk.sessionIds.length > 0 && <PastPartners walk={walk} />}
     </Page>
   );
 }

@@ -1,113 +1,249 @@
 import type { Person } from '@amblekin/core/contracts/fields';
 import { SECOND_MS } from '@amblekin/core/rules/days';
-import { greatCircleM } from '@amblekin/core/rules/geo';
+import { inTurn } from '@amblekin/core/rules/inTurn';
+import { startSketch } from '@amblekin/core/rules/routeArt';
+import type { Reading, RoutePoint } from '@amblekin/core/rules/walkDistance';
 import { v4 as randomId } from 'uuid';
 import { createStore } from 'zustand/vanilla';
-import type { Fix } from '../device/location';
-import type { Walk, WalkArchive } from '../offline/walkArchive';
-import type { AccountParts } from './accountParts';
+import { shallow } from 'zustand/vanilla/shallow';
+import { PlainProblem } from '../lib/messages';
+import type { WalkUnderWay } from '../offline/storedWalk';
+import { walkJournal } from '../offline/walkJournal';
+import type { AccountParts, Outing } from './accountParts';
+import {
+  begun,
+  paused,
+  resumed,
+  stepsIn,
+  timedTo,
+  totalsOf,
+  withReading,
+  type Progress,
+} from './walkProgress';
 
-const WORST_ACCURACY_M = 50;
-const SHORTEST_MOVE_M = 5;
+// With a late tick and the write itself, a kill loses under 5 s.
+const SAVE_EVERY_MS = 3 * SECOND_MS;
+const LIVE_DRAWING_POINTS = 250;
+// A smaller step back is only the clock being corrected.
+const CLOCK_SET_BACK_MS = 5 * SECOND_MS;
 
-export function startRecorder({ device, outing }: AccountParts, archive: WalkArchive) {
-  const state = createStore<Walk | null>(() => null);
-  let stops: (() => void)[] = [];
+interface Recording {
+  walk: WalkUnderWay | null;
+  routePoints: number;
+  /** The app ended in mid-walk, and the walk has not been resumed since. */
+  interrupted: boolean;
+  /** The last save failed. Saving goes on being tried. */
+  unsaved: boolean;
+}
 
-  state.subscribe(walk =>
-    outing.setState(
-      walk && {
-        walkId: walk.id,
-        on: 'phone',
-        isPrivate: walk.isPrivate,
-        paused: false,
-        steps: walk.steps,
-        elapsedS: walk.durationS,
-      },
-      true,
-    ),
-  );
+const IDLE: Recording = { walk: null, routePoints: 0, interrupted: false, unsaved: false };
 
-  function update(change: (walk: Walk) => Partial<Walk>) {
-    const walk = state.getState();
-    const endedAt = device.sensorClock.now();
-    if (walk)
-      state.setState({
-        endedAt,
-        durationS: Math.floor((endedAt - walk.startedAt) / SECOND_MS),
-        ...change(walk),
-      });
+/** Where a walk goes when it ends. */
+interface Destination {
+  noteCompany(sessionId: string, partners: Person[]): void;
+  /** Keeping the same walk again must be harmless. */
+  keep(ended: Progress): Promise<void>;
+  wasKept(walkId: string): Promise<boolean>;
+}
+
+/** Records the phone's walk: from none to recording, paused and back, until finished or discarded. */
+export async function openRecorder(
+  { device, outing, walkShelf }: Pick<AccountParts, 'device' | 'outing' | 'walkShelf'>,
+  destination: Destination,
+) {
+  const { pedometer, location, sensorClock } = device;
+  const state = createStore(() => IDLE);
+  const current = () => state.getState().walk;
+  const journal = walkJournal(walkShelf);
+  const command = inTurn();
+  let route: RoutePoint[] = [];
+  let sketch = startSketch(LIVE_DRAWING_POINTS);
+  let sensors: (() => void)[] = [];
+  let ticker: ReturnType<typeof setTimeout> | undefined;
+  let savedMs = 0;
+  let closed = false;
+
+  function apply({ walk, route: gained }: Progress) {
+    for (const point of gained) route.push(point);
+    sketch.add(gained);
+    state.setState({ walk, routePoints: route.length });
+    const { durationS: elapsedS, steps } = totalsOf(walk);
+    const { id: walkId, isPrivate } = walk;
+    const told: Outing = {
+      walkId,
+      on: 'phone',
+      isPrivate,
+      paused: walk.state === 'paused',
+      steps,
+      elapsedS,
+    };
+    if (!shallow(told, outing.getState())) outing.setState(told, true);
   }
 
-  function onFix(fix: Fix) {
-    update(({ route, distanceM }) => {
-      const last = route.at(-1);
-      const movedM = last ? greatCircleM(last, fix) : 0;
-      if (fix.accuracyM > WORST_ACCURACY_M || (last && movedM < SHORTEST_MOVE_M)) return {};
-      return { route: [...route, fix], distanceM: distanceM + movedM };
-    });
+  async function save() {
+    const walk = current();
+    if (!walk) return;
+    savedMs = sensorClock.now();
+    const unsaved = await journal.write(walk, route).then(
+      () => false,
+      () => true,
+    );
+    if (walk.id === current()?.id) state.setState({ unsaved });
   }
 
-  function close() {
-    stops.forEach(stop => stop());
-    stops = [];
-    return Promise.resolve();
+  function take(reading?: Reading) {
+    const [walk, nowMs] = [current(), sensorClock.now()];
+    if (walk?.state === 'recording') {
+      if (nowMs < walk.span.toMs - CLOCK_SET_BACK_MS) return openSpan(walk);
+      const timed = timedTo(walk, nowMs);
+      apply(reading ? withReading(timed, reading) : { walk: timed, route: [] });
+    }
+    const hasNews = walk?.state === 'recording' || state.getState().unsaved;
+    if (hasNews && Math.abs(nowMs - savedMs) >= SAVE_EVERY_MS) void save();
   }
+
+  const stepCounterFor = (walk: WalkUnderWay) => (spanSteps: number) =>
+    take({ t: sensorClock.now(), steps: stepsIn(walk.earlierSpans) + spanSteps });
+
+  /** Wakes as each second of the walk ends, so that the timer never skips one. */
+  function keepTime() {
+    clearTimeout(ticker);
+    const walk = current();
+    const pastSecondMs = walk?.state === 'recording' ? totalsOf(walk).durationMs % SECOND_MS : 0;
+    ticker = setTimeout(() => {
+      take();
+      keepTime();
+    }, SECOND_MS - pastSecondMs);
+  }
+
+  function stopListening() {
+    clearTimeout(ticker);
+    sensors.splice(0).forEach(stop => stop());
+  }
+
+  // Listening goes on through a pause, since location updates are what keeps the app awake.
+  function listen(walk: WalkUnderWay) {
+    stopListening();
+    keepTime();
+    sensors = [
+      pedometer.watch(walk.span.fromMs, stepCounterFor(walk)),
+      location.watch(({ t, ...fix }) => take({ t, fix })),
+    ];
+  }
+
+  function record(walk: WalkUnderWay) {
+    apply({ walk, route: [] });
+    state.setState({ interrupted: false });
+    listen(walk);
+    void save();
+  }
+
+  function openSpan(walk: WalkUnderWay) {
+    const stopped = paused(walk);
+    apply(stopped);
+    record(resumed(stopped.walk, sensorClock.now()));
+  }
+
+  /** The pedometer reports a few seconds late, and not at all while the app is suspended. */
+  async function catchUp() {
+    const walk = current();
+    if (walk?.state !== 'recording') return;
+    const counted = pedometer.stepsBetween(walk.span.fromMs, sensorClock.now());
+    await counted.then(stepCounterFor(walk), () => take());
+  }
+
+  async function pause() {
+    await catchUp();
+    const walk = current();
+    if (walk) apply(paused(walk));
+    await save();
+  }
+
+  function end({ id }: WalkUnderWay) {
+    stopListening();
+    [route, sketch] = [[], startSketch(LIVE_DRAWING_POINTS)];
+    state.setState(IDLE);
+    if (outing.getState()?.walkId === id) outing.setState(null, true);
+  }
+
+  async function handOver(ended: Progress) {
+    await destination.keep(ended);
+    end(ended.walk);
+    // If this fails, the next launch finds that the walk was kept and clears it then.
+    await journal.clear().catch(() => {});
+  }
+
+  const left = await journal.read();
+  if (left && (await destination.wasKept(left.walk.id))) await handOver(left);
+  else if (left) {
+    const stopped = paused(left.walk);
+    apply({ walk: stopped.walk, route: left.route.concat(stopped.route) });
+    state.setState({ interrupted: left.walk.state === 'recording' });
+  }
+
+  // Listening afresh picks up a permission that was granted in Settings.
+  const stopWatchingFront = device.shell.onFrontChange(inFront => {
+    take();
+    const walk = current();
+    if (walk?.state !== 'recording') return;
+    if (inFront) listen(walk);
+    void (inFront ? command(catchUp) : save());
+  });
 
   return {
     state,
-    close,
+    drawing: () => sketch.drawing(),
+    noteCompany: destination.noteCompany,
 
+    /** A refused permission narrows the walk, and never stops it. */
     async start({ isPrivate }: { isPrivate: boolean }) {
-      await device.pedometer.requestAccess();
-      await device.location.requestAccess('route');
-      if (outing.getState()) return;
-      const startedAt = device.sensorClock.now();
-      state.setState(
-        {
-          id: randomId(),
-          state: 'recording',
-          startedAt,
-          endedAt: startedAt,
-          durationS: 0,
-          steps: 0,
-          distanceM: 0,
-          route: [],
-          healthSaved: false,
-          isPrivate,
-          company: null,
-        },
-        true,
-      );
-      const ticker = setInterval(() => update(() => ({})), SECOND_MS);
-      stops = [
-        () => clearInterval(ticker),
-        device.pedometer.watch(startedAt, steps => update(() => ({ steps }))),
-        device.location.watch(onFix),
-      ];
+      await pedometer.requestAccess().catch(() => {});
+      await location.requestAccess('route').catch(() => {});
+      if (current() || closed) return;
+      if (outing.getState()) throw new PlainProblem('A walk is under way on your Apple Watch.');
+      record(begun(randomId(), isPrivate, sensorClock.now()));
     },
 
-    noteCompany: (sessionId: string, partners: Person[]) =>
-      update(() => ({ company: { sessionId, partners } })),
+    pause: () => command(pause),
 
-    async finish() {
-      const walk = state.getState();
-      if (!walk) return null;
-      await archive.keep({ ...walk, state: 'finished' });
-      await close();
-      state.setState(null, true);
-      const { id: walkId, startedAt: startMs, endedAt: endMs, distanceM, route } = walk;
-      const receipt = await device.workouts
-        .save({ walkId, startMs, endMs, distanceM, route, pauses: [] })
-        .catch(() => null);
-      await archive.keep({
-        ...walk,
-        state: 'finished',
-        healthSaved: receipt?.workoutSaved ?? false,
-      });
-      return walkId;
+    resume: () =>
+      command(async () => {
+        const walk = current();
+        if (walk?.state === 'paused' && !closed) openSpan(walk);
+        await save();
+      }),
+
+    /** Resolves to the walk's id. If it cannot be stored, it stays paused for another try. */
+    finish: () =>
+      command(async () => {
+        await pause();
+        const walk = current();
+        if (!walk) return null;
+        await handOver({ walk, route }).catch((cause: unknown) => {
+          const message =
+            'Your walk couldn’t be saved. Free some space on this iPhone and try again.';
+          throw new PlainProblem(message, { cause });
+        });
+        return walk.id;
+      }),
+
+    discard: () =>
+      command(async () => {
+        await pause();
+        const walk = current();
+        // No retry of a failed save may follow the clearing.
+        stopListening();
+        await journal.clear();
+        if (walk) end(walk);
+      }),
+
+    /** Pauses the walk, saves it and lets go of the sensors. */
+    close() {
+      closed = true;
+      stopWatchingFront();
+      return command(pause).finally(stopListening);
     },
   };
 }
 
-export type Recorder = ReturnType<typeof startRecorder>;
+export type Recorder = Awaited<ReturnType<typeof openRecorder>>;

@@ -1,9 +1,143 @@
+import { artStyle, SESSIONS_PER_WALK, type ArtStyle } from '@amblekin/core/contracts/shapes';
+import { inTurn } from '@amblekin/core/rules/inTurn';
+import { drawRoute, makesArt } from '@amblekin/core/rules/routeArt';
+import type { Reading } from '@amblekin/core/rules/walkDistance';
+import { z } from 'zod';
+import type { Workout } from '../device/workouts';
+import { secureRandom } from '../lib/secureRandom';
+import { openSavedState } from '../offline/savedState';
+import type { FinishedWalk } from '../offline/storedWalk';
 import { openWalkArchive } from '../offline/walkArchive';
 import type { AccountParts } from './accountParts';
-import { startRecorder } from './recorder';
+import { openRecorder } from './recorder';
+import { startShapeSharing } from './shapeSharing';
+import { exportWalks } from './walkExport';
+import { recount, writeWorkout } from './walkHealth';
+import { begun, between, replayed, spansOf, totalsOf, type Progress } from './walkProgress';
 
+const THUMBNAIL_POINTS = 72;
+// Far more than can be waiting on the watch at once.
+const REMEMBERED_SESSIONS = 100;
+
+/** The key of every query that reads the archive begins with this. */
+export const WALKS_QUERY = 'walks';
+
+/** A walk as the watch delivers it. Times are epoch milliseconds. */
+export interface WatchWalk {
+  id: string;
+  startedAt: number;
+  endedAt: number;
+  pauses: Workout['pauses'];
+  steps: number;
+  readings: Reading[];
+  healthSaved: boolean;
+}
+
+/** One person's walks: the recorder, and all that happens to a walk once it has ended. */
 export async function openWalks(parts: AccountParts) {
-  const archive = await openWalkArchive(parts.walkShelf);
-  const recorder = startRecorder(parts, archive);
-  return { archive, recorder, close: recorder.close };
+  const { device, walkShelf, outing, queries } = parts;
+  const archive = await openWalkArchive(walkShelf, () =>
+    queries.invalidateQueries({ queryKey: [WALKS_QUERY] }),
+  );
+  const shapes = await startShapeSharing(parts, archive);
+  const lastStyle = await openSavedState(walkShelf, 'artStyle', artStyle, 'night');
+  // Kept apart from the recorder, since a watch walk has company before the phone has the walk.
+  const company = await openSavedState(
+    parts.shelf,
+    'walkCompany',
+    z.array(z.object({ walkId: z.string(), sessionId: z.string() })),
+    [],
+  );
+  const sessionsOf = (walkId: string) =>
+    company.getState().flatMap(met => (met.walkId === walkId ? met.sessionId : []));
+  const keeping = inTurn();
+
+  function summed({ walk, route }: Progress): FinishedWalk {
+    const { format, id, date, startedAt, isPrivate } = walk;
+    const { durationMs, ...totals } = totalsOf(walk);
+    return {
+      ...{ format, id, date, startedAt, isPrivate, ...totals },
+      on: 'phone',
+      endedAt: Math.max(walk.span.toMs, startedAt + durationMs),
+      spans: spansOf(walk),
+      stepsFromHealth: false,
+      thumbnail: totals.distanceM && makesArt(route) ? drawRoute(route, THUMBNAIL_POINTS) : null,
+      artStyle: lastStyle.getState(),
+      shapeAngle: 2 * Math.PI * secureRandom(),
+      healthSaved: false,
+      healthLacks: [],
+      sessionIds: sessionsOf(id).slice(-SESSIONS_PER_WALK),
+    };
+  }
+
+  async function saveWorkout(walk: FinishedWalk) {
+    const outcome = await writeWorkout(device, walk, await archive.route(walk.id));
+    await archive.amend(walk.id, outcome);
+    return outcome;
+  }
+
+  /** Stores a walk once. A repeat only makes up for what a kill may have cut short. */
+  const keep = (walk: FinishedWalk, { route }: Progress) =>
+    keeping(async () => {
+      if (!(await archive.wasKept(walk.id))) await archive.keep(walk, route);
+      const kept = await archive.read(walk.id);
+      if (!kept) return;
+      // Neither may fail the walk. The summary shows a missing workout, and offers to try again.
+      await Promise.allSettled([
+        shapes.offer(kept),
+        kept.on === 'phone' && !kept.healthSaved && saveWorkout(kept),
+      ]);
+    });
+
+  const recorder = await openRecorder(parts, {
+    wasKept: archive.wasKept,
+    // Names are not kept: the server says who may still be shown.
+    noteCompany(sessionId, partners) {
+      const walkId = outing.getState()?.walkId;
+      if (!walkId || !partners.length || sessionsOf(walkId).includes(sessionId)) return;
+      company.setState(met => [...met.slice(-REMEMBERED_SESSIONS), { walkId, sessionId }], true);
+    },
+    async keep(ended) {
+      const hasMotion = (await device.pedometer.access().catch(() => null)) === 'granted';
+      const walk = { ...summed(ended), stepsFromHealth: !hasMotion };
+      await keep({ ...walk, ...(await recount(device, walk)) }, ended);
+    },
+  });
+
+  return {
+    archive,
+    shapes,
+    recorder,
+    saveWorkout,
+    close: recorder.close,
+    exportAll: () => exportWalks(archive),
+
+    /** Resolves once the walk is in storage, or is found to have been stored before. */
+    async importWalk({ id, pauses, readings, ...reported }: WatchWalk) {
+      const { startedAt, endedAt, steps, healthSaved } = reported;
+      const instant = (atMs: number) => ({ fromMs: atMs, toMs: atMs });
+      const spans = between([instant(startedAt), ...pauses, instant(endedAt)]);
+      // The watch's final count may be ahead of its last reading.
+      const lastCount = steps ? [{ t: spans.at(-1)?.toMs ?? endedAt, steps }] : [];
+      const ended = replayed(begun(id, false, startedAt), spans, readings.concat(lastCount));
+      await keep({ ...summed(ended), on: 'watch', steps, healthSaved }, ended);
+    },
+
+    /** Health hears of steps minutes after they were taken. */
+    async catchUpWithHealth(walk: FinishedWalk) {
+      const counted = await recount(device, walk);
+      if (counted.steps > walk.steps) await archive.amend(walk.id, counted);
+    },
+
+    /** Later walks start in the style that was chosen last. */
+    chooseStyle(walkId: string, chosen: ArtStyle) {
+      lastStyle.setState(chosen, true);
+      return archive.amend(walkId, { artStyle: chosen });
+    },
+
+    async remove(walk: FinishedWalk) {
+      if (walk.thumbnail) await shapes.withdraw(walk.id);
+      await archive.remove(walk);
+    },
+  };
 }

@@ -8,6 +8,11 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Words } from '../common/Words';
 import { RouteArt } from './RouteArt';
 
+export function useDisguiseWords() {
+  const { hideStartAndFinish } = useMe();
+  return `Others see the line alone, turned to a random angle${hideStartAndFinish ? ' and with its ends trimmed' : ''}: no map, no coordinates.`;
+}
+
 interface ShapeSharingSheetProps {
   /** The shape about to be shared. Without one, the sheet shows an example. */
   points?: ShapePoint[];
@@ -25,7 +30,6 @@ export function ShapeSharingSheet({
   onClose,
 }: ShapeSharingSheetProps) {
   const { profile } = useAccount();
-  const { hideStartAndFinish } = useMe();
   const next = useAction(() => onTurnedOn?.());
 
   async function turnOn() {
@@ -36,7 +40,7 @@ export function ShapeSharingSheet({
   return (
     <ConfirmSheet
       title="Share route shapes?"
-      message={`Others see the line alone, turned to a random angle${hideStartAndFinish ? ' and with its ends trimmed' : ''}: no map, no coordinates.`}
+      message={useDisguiseWords()}
       cancelLabel="Not now"
       confirmLabel="Turn on"
       onConfirm={turnOn}

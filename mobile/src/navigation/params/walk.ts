@@ -1,4 +1,5 @@
 export type WalkParams = {
   WalkHome: undefined;
+  History: undefined;
   WalkSummary: { walkId: string };
 };

@@ -1,0 +1,55 @@
+import { inTurn } from '@amblekin/core/rules/inTurn';
+import { parseStored } from '@amblekin/core/rules/json';
+import type { RoutePoint } from '@amblekin/core/rules/walkDistance';
+import { z } from 'zod';
+import type { KeyValueStore } from '../device/storage';
+import { packRoute, unpackRoute, walkUnderWay, type WalkUnderWay } from './storedWalk';
+
+const WALK_KEY = 'underWay';
+// A save rewrites only the last page, so it costs the same all through a walk.
+const POINTS_PER_PAGE = 100;
+
+const savedWalk = walkUnderWay.extend({ pages: z.int().min(0) });
+const pageKey = (page: number) => `${WALK_KEY}/${page}`;
+
+/** The walk under way, saved as it goes so that it outlives the app. */
+export function walkJournal(shelf: KeyValueStore) {
+  const turn = inTurn();
+  let saved = { walkId: '', points: 0 };
+
+  return {
+    async read() {
+      const found = parseStored(savedWalk, await shelf.getItem(WALK_KEY));
+      if (!found) return null;
+      const { pages, ...walk } = found;
+      const keys = Array.from({ length: pages }, (_, page) => pageKey(page));
+      const texts = await shelf.getMany(keys);
+      // A damaged page costs its own points and no more.
+      return { walk, route: keys.flatMap(key => unpackRoute(texts[key]) ?? []) };
+    },
+
+    /** After a failure, the next write makes up for what was missed. */
+    write(walk: WalkUnderWay, route: RoutePoint[]) {
+      const points = route.length;
+      return turn(async () => {
+        const pages = Math.ceil(points / POINTS_PER_PAGE);
+        const savedPoints = saved.walkId === walk.id ? saved.points : 0;
+        const entries: Record<string, string> = {};
+        for (let page = Math.floor(savedPoints / POINTS_PER_PAGE); page < pages; page++) {
+          const from = page * POINTS_PER_PAGE;
+          entries[pageKey(page)] = packRoute(
+            route.slice(from, Math.min(points, from + POINTS_PER_PAGE)),
+          );
+        }
+        await shelf.setMany({ ...entries, [WALK_KEY]: JSON.stringify({ ...walk, pages }) });
+        saved = { walkId: walk.id, points };
+      });
+    },
+
+    clear: () =>
+      turn(async () => {
+        await shelf.removeMany((await shelf.getAllKeys()).filter(key => key.startsWith(WALK_KEY)));
+        saved = { walkId: '', points: 0 };
+      }),
+  };
+}

@@ -1,0 +1,96 @@
+// How a walk changes with each thing that happens to it. Pure, and the same for phone and watch.
+import { deviceDate, SECOND_MS } from '@amblekin/core/rules/days';
+import {
+  addReading,
+  metresWalked,
+  pauseMeter,
+  resumeMeter,
+  startMeter,
+  type Reading,
+  type RoutePoint,
+} from '@amblekin/core/rules/walkDistance';
+import { WALK_FORMAT, type Span, type WalkUnderWay } from '../offline/storedWalk';
+
+/** A walk, and the route points that it has gained. */
+export interface Progress {
+  walk: WalkUnderWay;
+  route: RoutePoint[];
+}
+
+const spanFrom = (fromMs: number): Span => ({ fromMs, toMs: fromMs, steps: 0 });
+export const spansOf = (walk: WalkUnderWay) => [...walk.earlierSpans, walk.span];
+export const stepsIn = (spans: Span[]) => spans.reduce((sum, span) => sum + span.steps, 0);
+
+export function totalsOf(walk: WalkUnderWay) {
+  const spans = spansOf(walk);
+  const durationMs = spans.reduce((sum, span) => sum + span.toMs - span.fromMs, 0);
+  return {
+    durationMs,
+    durationS: Math.floor(durationMs / SECOND_MS),
+    steps: stepsIn(spans),
+    distanceM: Math.round(metresWalked(walk.meter)),
+  };
+}
+
+export const begun = (id: string, isPrivate: boolean, nowMs: number): WalkUnderWay => ({
+  format: WALK_FORMAT,
+  id,
+  isPrivate,
+  date: deviceDate(nowMs),
+  startedAt: nowMs,
+  state: 'recording',
+  earlierSpans: [],
+  span: spanFrom(nowMs),
+  meter: startMeter(nowMs),
+});
+
+export const timedTo = (walk: WalkUnderWay, nowMs: number): WalkUnderWay => ({
+  ...walk,
+  span: { ...walk.span, toMs: Math.max(walk.span.toMs, nowMs) },
+});
+
+export function withReading(walk: WalkUnderWay, reading: Reading): Progress {
+  const { meter, points } = addReading(walk.meter, reading);
+  const steps = Math.max(walk.span.steps, (reading.steps ?? 0) - stepsIn(walk.earlierSpans));
+  return { walk: { ...walk, meter, span: { ...walk.span, steps } }, route: points };
+}
+
+export function paused(walk: WalkUnderWay): Progress {
+  if (walk.state === 'paused') return { walk, route: [] };
+  const { meter, points } = pauseMeter(walk.meter, walk.span.toMs);
+  return { walk: { ...walk, meter, state: 'paused' }, route: points };
+}
+
+export const resumed = (walk: WalkUnderWay, nowMs: number): WalkUnderWay => ({
+  ...walk,
+  state: 'recording',
+  earlierSpans: spansOf(walk),
+  span: spanFrom(nowMs),
+  meter: resumeMeter(walk.meter, nowMs),
+});
+
+type Stretch = Pick<Span, 'fromMs' | 'toMs'>;
+
+/** What lies between stretches: the pauses between spans, or the spans between pauses. */
+export const between = (stretches: Stretch[]): Stretch[] =>
+  stretches
+    .map((next, index) => ({ fromMs: stretches[index - 1]?.toMs ?? Infinity, toMs: next.fromMs }))
+    .filter(gap => gap.fromMs < gap.toMs);
+
+/** Plays readings taken earlier into a walk that has just begun. Those outside the spans are left out. */
+export function replayed(fresh: WalkUnderWay, spans: Stretch[], readings: Reading[]): Progress {
+  const whole = paused(fresh);
+  function take({ walk, route }: Progress) {
+    whole.walk = walk;
+    whole.route.push(...route);
+  }
+  const inOrder = [...readings].sort((a, b) => a.t - b.t);
+  for (const { fromMs, toMs } of spans) {
+    whole.walk = timedTo(resumed(whole.walk, fromMs), toMs);
+    for (const reading of inOrder)
+      if (reading.t >= fromMs && reading.t <= toMs) take(withReading(whole.walk, reading));
+    take(paused(whole.walk));
+  }
+  // The first span is the empty one that the walk began with.
+  return { ...whole, walk: { ...whole.walk, earlierSpans: whole.walk.earlierSpans.slice(1) } };
+}
