@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
-/** A server in a process of its own, to be measured or killed. `entry` must speak as instanceMain does. */
+/** A server in a process of its own, to be measured or killed. Its entry calls `reportToParent`. */
 export async function forkInstance(
   databaseUrl: string,
   { port = 0, entry = 'dev/server/instanceMain.ts' } = {},
@@ -26,4 +26,10 @@ export async function forkInstance(
       await exited;
     },
   };
+}
+
+export function reportToParent(url: string) {
+  process.on('message', () => process.send?.(process.resourceUsage().maxRSS / 1024));
+  process.on('disconnect', () => process.exit());
+  process.send?.(url);
 }

@@ -31,7 +31,8 @@ async function showApp() {
 }
 
 async function tap(label) {
-  fireEvent.press(screen.getByLabelText(label));
+  // The last match is the one on top.
+  fireEvent.press(screen.getAllByLabelText(label).at(-1));
   await pass();
 }
 
@@ -93,6 +94,8 @@ test('a board opens from its cache however often the app restarts offline', asyn
 });
 
 test('a refusal shows a toast and changes nothing', async () => {
+  // The sheet warns that it finds no native scroll view here.
+  jest.spyOn(console, 'warn').mockImplementation();
   phone.api.refuse(blockPerson, 'not-allowed');
   await showApp();
   await tap(/^Friends, tab/);

@@ -91,6 +91,34 @@ export function phoneIn(page, screen = page) {
       await phone.tap('Use this name');
     },
 
+    /** Taps a button of the sheet that is open. */
+    confirm: name => phone.tap(screen.getByRole('dialog').getByRole('button', named(name))),
+
+    async signOut() {
+      await phone.tab('You');
+      await phone.tap('Sign out');
+      await phone.confirm('Sign out');
+      await phone.button('Sign in with Apple').waitFor();
+    },
+
+    async startWalk() {
+      await phone.tab('Walk');
+      await phone.tap('Start');
+      await phone.button('Finish').waitFor();
+    },
+
+    async finishWalk() {
+      await phone.tap('Finish');
+      await phone.confirm(/^Finish/);
+      await phone.heading(/day walk$/).waitFor();
+    },
+
+    async recordWalk(seconds) {
+      await phone.startWalk();
+      await phone.walkFor(seconds);
+      await phone.finishWalk();
+    },
+
     async skipOnboarding() {
       const progress = phone.role('img', /^Step 1 of/);
       const count = Number((await progress.getAttribute('aria-label')).at(-1));
