@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { finishWalk, startWalk, takeWalk } from './support/walking';
 
 const stepsOf = (world, person) =>
   world.db.rows('SELECT steps FROM step_snapshots WHERE user_id = $1', [person.id]);
@@ -9,7 +10,7 @@ test('a second account sees and uploads nothing of the first, which gets both ba
 }) => {
   const [ada, ben] = await world.people('Ada', 'Ben');
   const phone = await openPhone(ada, { airplane: true });
-  await phone.recordWalk(600);
+  await takeWalk(phone, 600);
   await phone.signOut();
 
   await phone.change({ airplane: false, healthDays: {} });
@@ -33,7 +34,7 @@ test('neither a locked keychain nor a 401 in mid-walk stops the recording', asyn
 }) => {
   const ada = await world.person('Ada');
   const phone = await openPhone(ada, { locked: true });
-  await phone.startWalk();
+  await startWalk(phone);
   await phone.walkFor(300);
   await expect(phone.text(/^5:\d\d$/)).toBeVisible();
 
@@ -44,6 +45,6 @@ test('neither a locked keychain nor a 401 in mid-walk stops the recording', asyn
   await phone.signInAs('Ada');
   await phone.tab('Walk');
   await expect(phone.text(/^15:\d\d$/)).toBeVisible();
-  await phone.finishWalk();
+  await finishWalk(phone);
   await expect.poll(async () => (await stepsOf(world, ada))[0]?.steps).toBeGreaterThan(1650);
 });

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { phoneIn } from './support/phone';
+import { finishWalk, startWalk } from './support/walking';
 
 /** A square of about 100 m a side, with or without times. */
 function squareGpx(timed) {
@@ -44,7 +45,7 @@ test('on the dev page, two friends walk GPX files together, and one survives a k
   }
   const [left, right] = [await setUp('left', 'Maya', true), await setUp('right', 'Theo', false)];
 
-  await left.phone.startWalk();
+  await startWalk(left.phone);
   await right.phone.tap('Join Maya');
   for (const { phone, station } of [left, right]) {
     await expect(phone.heading('Walking together')).toBeVisible();
@@ -52,7 +53,7 @@ test('on the dev page, two friends walk GPX files together, and one survives a k
   }
   for (const { phone, station } of [left, right]) {
     await expect(phone.role('group', /^Distance 0\.(3[6-9]|4[012]) km/)).toBeVisible();
-    await phone.finishWalk();
+    await finishWalk(phone);
     await expect(phone.role('img', /^Route art/)).toBeVisible();
     await expect(station.getByText(/^Walk, .* route points/)).toBeVisible();
   }

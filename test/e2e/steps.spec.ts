@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { takeWalk } from './support/walking';
 
 test('check 11: a walk in airplane mode is uploaded on reconnecting, even after a kill', async ({
   openPhone,
@@ -13,7 +14,7 @@ test('check 11: a walk in airplane mode is uploaded on reconnecting, even after 
   await expect(phone.row(/^You, rank 2, 2,000 steps/)).toBeVisible();
 
   await phone.change({ airplane: true });
-  await phone.recordWalk(900);
+  await takeWalk(phone, 900);
   const savedBoards = () =>
     phone.control((handset, id) => handset.disk.getItem(`account/${id}/boards`), ada.id);
   await expect.poll(savedBoards).toContain('Ben');

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { takeWalk } from './support/walking';
 
 const bannersOf = async phone => (await phone.hardware()).banners;
 
@@ -15,8 +16,18 @@ test('check 12: deleting the account signs out and leaves no user row, and walks
 }) => {
   const phone = await openPhone(await world.person('Ada'));
   await phone.setSteps(5000);
-  await phone.recordWalk(300);
+  await takeWalk(phone, 300);
   await phone.tab('You');
+  await phone.tap('Export my data');
+  const file = phone.role('link', 'amblekin-export.json');
+  const exported = await file.evaluate(async link => (await fetch(link.href)).json());
+  expect(exported).toMatchObject({
+    user: { displayName: 'Ada' },
+    records: { days: [{ date: '2027-03-10' }] },
+    walks: [{ state: 'finished' }],
+  });
+  await phone.tap('Done');
+
   await phone.tap('Delete account');
   await phone.heading('Delete your account?').waitFor();
   await phone.look('sheet-delete-account');

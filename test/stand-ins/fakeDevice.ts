@@ -17,6 +17,9 @@ export function fakeDevice() {
     workouts: new Map(),
     banners: [],
     shared: [],
+    watchContext: null,
+    /** Walk id to `{ owner, json }`. */
+    watchInbox: new Map(),
   };
   const signals = {
     front: signal(),
@@ -26,6 +29,8 @@ export function fakeDevice() {
     tap: signal(),
     steps: signal(),
     fix: signal(),
+    watchProgress: signal(),
+    watchWalk: signal(),
   };
 
   const unless =
@@ -114,6 +119,15 @@ export function fakeDevice() {
       show: async banner => void state.banners.push(banner),
       onTap: signals.tap.listen,
       clearAll: async () => void state.banners.splice(0),
+    },
+    watch: {
+      shareContext: json => void (state.watchContext = JSON.parse(json)),
+      onProgress: signals.watchProgress.listen,
+      onWalkArrived: signals.watchWalk.listen,
+      waitingWalkIds: async owner =>
+        [...state.watchInbox].filter(([, walk]) => walk.owner === owner).map(([id]) => id),
+      readWalk: async (_owner, id) => state.watchInbox.get(id).json,
+      removeWalk: async (_owner, id) => void state.watchInbox.delete(id),
     },
     MapView: () => null,
   };

@@ -55,3 +55,14 @@ export const patchMe = endpoint({
   reply: userReply,
 });
 export const deleteMe = endpoint({ method: 'delete', path: '/me', reply: nothing });
+
+/** Everything stored about the caller, as lists of rows by subject. */
+export const exportMe = endpoint({
+  method: 'get',
+  path: '/me/export',
+  reply: z.object({
+    exportedAt: instant,
+    user,
+    records: z.record(z.string(), z.array(z.unknown())),
+  }),
+});

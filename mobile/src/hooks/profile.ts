@@ -18,3 +18,12 @@ export function useNameForm(initial: string, onSaved: () => unknown) {
   });
   return { control, save: () => submit() };
 }
+
+/** Hands the share sheet one file: the server's records, and the walks on this phone. */
+export function useExport() {
+  const { backend, walks, device } = useAccount();
+  return async () => {
+    const everything = { ...(await backend.call(exportMe, {})), walks: await walks.exportAll() };
+    await device.sharing.shareJson(JSON.stringify(everything), 'amblekin-export.json');
+  };
+}

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -15,6 +16,7 @@ import { RowsPanel } from '../components/common/Panel';
 import { DisplayChoices } from '../components/you/DisplayChoices';
 import { Leaving } from '../components/you/Leaving';
 import { useMe } from '../context/AccountContext';
+import { useExport } from '../hooks/profile';
 import type { ScreenProps } from '../navigation/params';
 import type { YouParams } from '../navigation/params/you';
 
@@ -49,6 +51,7 @@ export function YouScreen({ navigation }: ScreenProps<'YouHome'>) {
       <DisplayChoices />
       <RowsPanel>
         <FactLine icon={MessageCircle} label="Send feedback" onPress={opens('Feedback')} />
+        <FactLine icon={Download} label="Export my data" onPress={useExport()} />
         <FactLine icon={Info} label="About" onPress={opens('About')} />
       </RowsPanel>
       <Leaving />

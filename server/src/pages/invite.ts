@@ -22,6 +22,7 @@ export const invitePage: PublicPage = {
     return {
       title: 'You’re invited to walk together',
       body: html`<p class="code">${inviteCodeLabel(code)}</p>
+        <p class="centred"><a href="amblekin:/${invitePath(code)}">Open in Amblekin</a>, or:</p>
         <ol>
           <li>Get Amblekin on your iPhone and sign in. It is free.</li>
           <li>Open <b>Friends</b>, then <b>Add friend</b>.</li>

@@ -1,7 +1,8 @@
-import { deleteMe, getMe, patchMe } from '@amblekin/core/contracts/me';
+import { deleteMe, exportMe, getMe, patchMe } from '@amblekin/core/contracts/me';
 import type { ServerParts } from '../parts';
 import { closeAccount } from '../queries/deletion';
 import { announce } from '../queries/events';
+import { recordsOf } from '../queries/ownRecords';
 import { announceToAcquaintances } from '../queries/presence';
 import { removeShapesOf } from '../queries/shapes';
 import { refreshStandings } from '../queries/standings';
@@ -22,6 +23,12 @@ export const meRoutes = ({ db, settings }: ServerParts) => [
       return { user };
     }),
   ),
+
+  route(exportMe, async ({ userId, now }) => ({
+    exportedAt: now.toISOString(),
+    user: await userById(db, userId),
+    records: await recordsOf(db, userId),
+  })),
 
   route(deleteMe, ({ userId, now }) =>
     db.transaction(tx => closeAccount(tx, settings, userId, now)),

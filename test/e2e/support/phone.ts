@@ -101,24 +101,6 @@ export function phoneIn(page, screen = page) {
       await phone.button('Sign in with Apple').waitFor();
     },
 
-    async startWalk() {
-      await phone.tab('Walk');
-      await phone.tap('Start');
-      await phone.button('Finish').waitFor();
-    },
-
-    async finishWalk() {
-      await phone.tap('Finish');
-      await phone.confirm(/^Finish/);
-      await phone.heading(/day walk$/).waitFor();
-    },
-
-    async recordWalk(seconds) {
-      await phone.startWalk();
-      await phone.walkFor(seconds);
-      await phone.finishWalk();
-    },
-
     async skipOnboarding() {
       const progress = phone.role('img', /^Step 1 of/);
       const count = Number((await progress.getAttribute('aria-label')).at(-1));
