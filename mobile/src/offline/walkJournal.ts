@@ -16,6 +16,22 @@ const pageKey = (page: number) => `${WALK_KEY}/${page}`;
 export function walkJournal(shelf: KeyValueStore) {
   const turn = inTurn();
   let saved = { walkId: '', points: 0 };
+  let newest: WalkUnderWay | undefined;
+  let lastWrite = Promise.resolve();
+
+  async function store(walk: WalkUnderWay, route: RoutePoint[], points: number) {
+    const pages = Math.ceil(points / POINTS_PER_PAGE);
+    const savedPoints = saved.walkId === walk.id ? saved.points : 0;
+    const entries: Record<string, string> = {};
+    for (let page = Math.floor(savedPoints / POINTS_PER_PAGE); page < pages; page++) {
+      const from = page * POINTS_PER_PAGE;
+      entries[pageKey(page)] = packRoute(
+        route.slice(from, Math.min(points, from + POINTS_PER_PAGE)),
+      );
+    }
+    await shelf.setMany({ ...entries, [WALK_KEY]: JSON.stringify({ ...walk, pages }) });
+    saved = { walkId: walk.id, points };
+  }
 
   return {
     async read() {
@@ -31,19 +47,9 @@ export function walkJournal(shelf: KeyValueStore) {
     /** After a failure, the next write makes up for what was missed. */
     write(walk: WalkUnderWay, route: RoutePoint[]) {
       const points = route.length;
-      return turn(async () => {
-        const pages = Math.ceil(points / POINTS_PER_PAGE);
-        const savedPoints = saved.walkId === walk.id ? saved.points : 0;
-        const entries: Record<string, string> = {};
-        for (let page = Math.floor(savedPoints / POINTS_PER_PAGE); page < pages; page++) {
-          const from = page * POINTS_PER_PAGE;
-          entries[pageKey(page)] = packRoute(
-            route.slice(from, Math.min(points, from + POINTS_PER_PAGE)),
-          );
-        }
-        await shelf.setMany({ ...entries, [WALK_KEY]: JSON.stringify({ ...walk, pages }) });
-        saved = { walkId: walk.id, points };
-      });
+      newest = walk;
+      // On a slow disk, a write that has been overtaken is skipped, and fares as the last one did.
+      return turn(() => (walk === newest ? (lastWrite = store(walk, route, points)) : lastWrite));
     },
 
     clear: () =>

@@ -1,5 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton, PillButton } from '../components/common/Buttons';
 import { Page } from '../components/common/Page';
@@ -13,25 +14,31 @@ import { useAccount } from '../context/AccountContext';
 import { useHasPartners } from '../hooks/live';
 import type { ScreenProps } from '../navigation/params';
 
+// Above this, a switch that stayed in view would leave no room for anything else.
+const LARGE_FONT_SCALE = 1.4;
+
 export function WalkScreen({ navigation }: ScreenProps<'WalkHome'>) {
   const { outing, walks } = useAccount();
   const walkingOn = useStore(outing, walk => walk?.on);
   const hasPartners = useHasPartners();
   const [isPrivate, setPrivate] = useState(false);
+  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   const history = (
     <IconButton icon={History} label="History" onPress={() => navigation.navigate('History')} />
   );
 
   if (!walkingOn) {
+    const privacy = <PrivateWalkSwitch on={isPrivate} onChange={setPrivate} />;
     const start = (
       <>
-        <PrivateWalkSwitch on={isPrivate} onChange={setPrivate} />
+        {!hasLargeText && privacy}
         <PillButton label="Start" onPress={() => walks.recorder.start({ isPrivate })} />
       </>
     );
     return (
       <Page title="Walk" action={history} footer={start}>
         <AccessNotes />
+        {hasLargeText && privacy}
         <RecentWalks />
       </Page>
     );

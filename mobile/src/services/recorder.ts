@@ -156,7 +156,7 @@ export async function openRecorder(
     await catchUp();
     const walk = current();
     if (walk) apply(paused(walk));
-    await save();
+    void save();
   }
 
   function end({ id }: WalkUnderWay) {
@@ -192,6 +192,7 @@ export async function openRecorder(
 
   return {
     state,
+    route: () => route,
     drawing: () => sketch.drawing(),
     noteCompany: destination.noteCompany,
 
@@ -207,10 +208,10 @@ export async function openRecorder(
     pause: () => command(pause),
 
     resume: () =>
-      command(async () => {
+      command(() => {
         const walk = current();
         if (walk?.state === 'paused' && !closed) openSpan(walk);
-        await save();
+        return Promise.resolve();
       }),
 
     /** Resolves to the walk's id. If it cannot be stored, it stays paused for another try. */
@@ -241,7 +242,7 @@ export async function openRecorder(
     close() {
       closed = true;
       stopWatchingFront();
-      return command(pause).finally(stopListening);
+      return command(pause).then(save).finally(stopListening);
     },
   };
 }

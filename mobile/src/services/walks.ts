@@ -15,7 +15,7 @@ import { exportWalks } from './walkExport';
 import { recount, writeWorkout } from './walkHealth';
 import { begun, between, replayed, spansOf, totalsOf, type Progress } from './walkProgress';
 
-const THUMBNAIL_POINTS = 72;
+const THUMBNAIL_POINTS = 100;
 // Far more than can be waiting on the watch at once.
 const REMEMBERED_SESSIONS = 100;
 
@@ -79,8 +79,9 @@ export async function openWalks(parts: AccountParts) {
   /** Stores a walk once. A repeat only makes up for what a kill may have cut short. */
   const keep = (walk: FinishedWalk, { route }: Progress) =>
     keeping(async () => {
-      if (!(await archive.wasKept(walk.id))) await archive.keep(walk, route);
-      const kept = await archive.read(walk.id);
+      const isRepeat = await archive.wasKept(walk.id);
+      if (!isRepeat) await archive.keep(walk, route);
+      const kept = isRepeat ? await archive.read(walk.id) : walk;
       if (!kept) return;
       // Neither may fail the walk. The summary shows a missing workout, and offers to try again.
       await Promise.allSettled([
@@ -110,15 +111,17 @@ export async function openWalks(parts: AccountParts) {
     recorder,
     saveWorkout,
     close: recorder.close,
-    exportAll: () => exportWalks(archive),
+    exportAll: () => exportWalks(archive, recorder),
 
     /** Resolves once the walk is in storage, or is found to have been stored before. */
     async importWalk({ id, pauses, readings, ...reported }: WatchWalk) {
       const { startedAt, endedAt, steps, healthSaved } = reported;
       const instant = (atMs: number) => ({ fromMs: atMs, toMs: atMs });
       const spans = between([instant(startedAt), ...pauses, instant(endedAt)]);
-      // The watch's final count may be ahead of its last reading.
-      const lastCount = steps ? [{ t: spans.at(-1)?.toMs ?? endedAt, steps }] : [];
+      // The final count may be ahead of the readings. Alone among fixes, it would look like a leap.
+      const endsOnCount =
+        steps > 0 && (readings.some(one => one.steps) || !readings.some(one => one.fix));
+      const lastCount = endsOnCount ? [{ t: spans.at(-1)?.toMs ?? endedAt, steps }] : [];
       const ended = replayed(begun(id, false, startedAt), spans, readings.concat(lastCount));
       await keep({ ...summed(ended), on: 'watch', steps, healthSaved }, ended);
     },

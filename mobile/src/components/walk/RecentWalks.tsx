@@ -1,7 +1,7 @@
 import { exampleShape } from '@amblekin/core/rules/exampleShape';
 import { useWindowDimensions } from 'react-native';
 import { useNavigator } from '../../hooks/useNavigator';
-import { useWalkDrawing, useWalkHistory } from '../../hooks/walks';
+import { useWalkHistory } from '../../hooks/walks';
 import type { FinishedWalk } from '../../offline/storedWalk';
 import { stylesFor } from '../../styles/look';
 import { corners, gaps } from '../../styles/tokens';
@@ -17,14 +17,9 @@ import { byWeek } from './weeks';
 // From the top of the pile down. Each shows an example until there is a walk to take its place.
 const PILE = [
   { artStyle: 'night', lean: 0, points: exampleShape },
-  { artStyle: 'paper', lean: -1, points: exampleShape.map(({ x, y }) => ({ x: y, y: x })) },
-  { artStyle: 'tide', lean: 1, points: exampleShape.map(({ x, y }) => ({ x, y: 1 - y })) },
+  { artStyle: 'paper', lean: 1, points: exampleShape.map(({ x, y }) => ({ x: y, y: x })) },
+  { artStyle: 'tide', lean: -1, points: exampleShape.map(({ x, y }) => ({ x, y: 1 - y })) },
 ] as const;
-
-function OwnPrint({ walk, artStyle }: { walk: FinishedWalk; artStyle: FinishedWalk['artStyle'] }) {
-  const points = useWalkDrawing(walk);
-  return points && <RouteArt points={points} artStyle={artStyle} label="A recent walk" />;
-}
 
 /** The latest drawings, fanned out like prints on a table. */
 function Prints({ walks }: { walks: FinishedWalk[] }) {
@@ -33,8 +28,8 @@ function Prints({ walks }: { walks: FinishedWalk[] }) {
   const side = Math.min(width * 0.5, height * 0.23);
   return (
     <Column aria-hidden style={[styles.table, { height: side + gaps.l }]}>
-      {PILE.map(({ lean, ...example }, index) => {
-        const walk = walks[index % walks.length];
+      {PILE.map(({ lean, artStyle, points }, index) => {
+        const own = walks[index % walks.length]?.thumbnail;
         const transform = [
           { translateX: lean * side * 0.44 },
           { translateY: Math.abs(lean) * gaps.s },
@@ -43,11 +38,7 @@ function Prints({ walks }: { walks: FinishedWalk[] }) {
         ];
         return (
           <Column key={lean} style={[styles.print, { width: side, height: side, transform }]}>
-            {walk ? (
-              <OwnPrint walk={walk} artStyle={example.artStyle} />
-            ) : (
-              <RouteArt {...example} label="An example" />
-            )}
+            <RouteArt points={own ?? points} artStyle={artStyle} label="A walk" />
           </Column>
         );
       }).reverse()}
@@ -73,7 +64,7 @@ export function RecentWalks() {
             </Words>
             {!latest && (
               <Words kind="supporting" centred>
-                Your route stays on this iPhone, and becomes a drawing to keep.
+                Your route becomes a drawing to keep.
               </Words>
             )}
           </Column>

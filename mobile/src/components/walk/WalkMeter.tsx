@@ -41,14 +41,18 @@ function Timer() {
 
 function LiveFigures() {
   const units = useUnits();
-  const [motion] = useAccess(useDevice().pedometer);
+  const { pedometer, location } = useDevice();
+  const hasCount = useAccess(pedometer)[0] !== 'denied';
+  const hasFixes = useAccess(location)[0] === 'granted';
   const figures = useRecording(
     useShallow(({ walk }) => {
       const { steps = 0, distanceM = 0, durationS = 0 } = walk ? totalsOf(walk) : {};
       return {
-        ...(motion !== 'denied' && { Steps: countLabel(steps) }),
-        Distance: distanceLabel(distanceM, units),
-        Pace: paceLabel(durationS, distanceM, units),
+        ...(hasCount && { Steps: countLabel(steps) }),
+        ...((hasCount || hasFixes || distanceM > 0) && {
+          Distance: distanceLabel(distanceM, units),
+          Pace: paceLabel(durationS, distanceM, units),
+        }),
       };
     }),
   );

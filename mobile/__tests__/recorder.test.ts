@@ -1,0 +1,220 @@
+import { HOUR_MS } from '@amblekin/core/rules/days';
+import { greatCircleM, movedByM } from '@amblekin/core/rules/geo';
+import { strollerWith } from '../../test/support/stroller';
+import { phonePerTest } from '../../test/support/testPhone';
+import { totalsOf } from '../src/services/walkProgress';
+
+const phone = phonePerTest();
+const ada = strollerWith(phone);
+beforeEach(() => phone.signIn());
+
+const recording = () => ada.recorder.state.getState();
+const outing = () => phone.account.outing.getState();
+const history = async () => (await phone.account.walks.archive.page()).walks;
+const journalKeys = () => [...phone.state.disk.keys()].filter(key => key.includes('underWay'));
+const expectAbout = (value, wanted) => expect(Math.abs(value / wanted - 1)).toBeLessThan(0.05);
+
+describe('measuring', () => {
+  test.each([
+    ['at 0,0', () => ({ lat: 0, lon: 0 })],
+    ['1 km off', () => movedByM(ada.here(), 1000, 0)],
+  ])('one fix %s changes neither the distance nor the art', async (_, falseFix) => {
+    await ada.start();
+    await ada.go(360, { metres: 500, fixAt: second => (second === 100 ? falseFix() : {}) });
+    const walk = await ada.finish();
+    expectAbout(walk.distanceM, 500);
+    expect(Math.max(...walk.route.map(point => greatCircleM(point, ada.here())))).toBeLessThan(510);
+    for (const { x } of walk.thumbnail) expect(x).toBeCloseTo(0.5, 1);
+  });
+
+  test('a stale fix and then standing still make no distance and no art', async () => {
+    await ada.start();
+    await phone.fire('fix', {
+      ...movedByM(ada.here(), 2000, 0),
+      t: Date.now() - HOUR_MS,
+      accuracyM: 5,
+    });
+    const jitter = s => movedByM(ada.here(), 3 * Math.sin(s * s), 3 * Math.cos(s * 7));
+    await ada.go(300, { metres: 0, fixAt: jitter });
+    expect(await ada.finish()).toMatchObject({ distanceM: 0, thumbnail: null, durationS: 300 });
+  });
+
+  test('a pause adds no time, steps or distance, and reaches the workout', async () => {
+    const startMs = Date.now();
+    await ada.start();
+    await ada.go(300, { metres: 400, steps: 500 });
+    await ada.recorder.pause();
+    await ada.go(200, { metres: 3000, steps: 200 });
+    expect(outing()).toMatchObject({ paused: true, steps: 500, elapsedS: 300 });
+    await ada.recorder.resume();
+    await ada.go(420, { metres: 600, steps: 700 });
+    const walk = await ada.finish();
+
+    expect(walk).toMatchObject({ steps: 1200, durationS: 720, healthSaved: true });
+    expectAbout(walk.distanceM, 1000);
+    expect(walk.thumbnail.filter(point => point.startsSegment)).toHaveLength(2);
+    expect([...phone.state.workouts.values()]).toEqual([
+      {
+        walkId: walk.id,
+        startMs,
+        endMs: startMs + 920_000,
+        pauses: [{ fromMs: startMs + 300_000, toMs: startMs + 500_000 }],
+        distanceM: walk.distanceM,
+        route: walk.route,
+      },
+    ]);
+    expect(outing()).toBeNull();
+    expect([phone.signals.fix.isHeard(), phone.signals.steps.isHeard()]).toEqual([false, false]);
+  });
+
+  test('a clock that is set back takes nothing from the walk', async () => {
+    await ada.start();
+    await ada.go(100);
+    jest.setSystemTime(Date.now() - HOUR_MS);
+    await ada.go(100);
+    const walk = await ada.finish();
+    expectAbout(walk.durationS, 200);
+    expectAbout(walk.distanceM, 280);
+  });
+});
+
+describe('never losing a walk', () => {
+  test('a killed walk comes back paused, however often it is ignored, and can go on', async () => {
+    await ada.start();
+    await ada.go(900, { metres: 1200 });
+    for (let launch = 0; launch < 2; launch++) {
+      ada.goSuspended(3600, 900);
+      await phone.launch();
+      expect(recording()).toMatchObject({ interrupted: true, walk: { state: 'paused' } });
+      expect(900 - outing().elapsedS).toBeLessThan(5);
+      expect(outing().elapsedS).toBeLessThanOrEqual(900);
+      expectAbout(totalsOf(recording().walk).distanceM, 1200);
+    }
+    await ada.recorder.resume();
+    await ada.go(150, { metres: 200 });
+    const walk = await ada.finish();
+    expectAbout(walk.distanceM, 1400);
+    expectAbout(walk.steps, 1400 / 0.75);
+    expectAbout(greatCircleM(walk.route[0], walk.route.at(-1)), 1400);
+    expect(journalKeys()).toEqual([]);
+  });
+
+  test('a failed save is shown, and made up for once there is room, even while paused', async () => {
+    await ada.start();
+    phone.state.storageFull = true;
+    await ada.go(400);
+    await ada.recorder.pause();
+    await phone.pass();
+    const { unsaved, routePoints } = recording();
+    expect(unsaved).toBe(true);
+    phone.state.storageFull = false;
+    await phone.pass(4000);
+    expect(recording().unsaved).toBe(false);
+    await phone.launch();
+    expect(recording().routePoints).toBe(routePoints);
+  });
+
+  test('a walk that cannot be stored at Finish waits for another try', async () => {
+    await ada.start();
+    await ada.go(60);
+    phone.state.storageFull = true;
+    await expect(ada.finish()).rejects.toThrow('Free some space');
+    expect(outing()).toMatchObject({ paused: true, elapsedS: 60 });
+    expect(phone.state.workouts.size).toBe(0);
+    phone.state.storageFull = false;
+    await phone.pass(60_000);
+    expect(await ada.finish()).toMatchObject({ durationS: 60, healthSaved: true });
+  });
+
+  test('a kill in the middle of Finish leaves one walk, with its workout', async () => {
+    await ada.start();
+    await ada.go(60);
+    phone.device.workouts.save = () => new Promise(() => {});
+    void ada.recorder.finish();
+    await phone.pass();
+    await phone.launch();
+    expect(outing()).toBeNull();
+    expect(await history()).toMatchObject([{ durationS: 60, healthSaved: true }]);
+  });
+
+  test('repeated taps make one walk and one workout', async () => {
+    const save = jest.spyOn(phone.device.workouts, 'save');
+    await Promise.all([ada.start(), ada.start()]);
+    await ada.go(30);
+    await Promise.all([ada.recorder.finish(), ada.recorder.resume(), ada.recorder.finish()]);
+    expect(await history()).toHaveLength(1);
+    expect(save).toHaveBeenCalledTimes(1);
+    expect(outing()).toBeNull();
+  });
+
+  test('a damaged page of the route costs only its own points', async () => {
+    await ada.start();
+    await ada.go(900);
+    await ada.recorder.pause();
+    await phone.pass();
+    const { routePoints } = recording();
+    phone.state.disk.set('walks/Ada/underWay/0', '[[51.5,');
+    await phone.launch();
+    expect(recording().routePoints).toBe(routePoints - 100);
+  });
+
+  test('signing out pauses the walk, which only its walker gets back', async () => {
+    await ada.start();
+    await ada.go(61, { steps: 100 });
+    await phone.services.session.signOut();
+    expect(phone.signals.fix.isHeard()).toBe(false);
+    await phone.signIn('Ben');
+    expect(outing()).toBeNull();
+    await phone.signIn('Ada');
+    expect(outing()).toMatchObject({ paused: true, elapsedS: 61, steps: 100 });
+  });
+
+  test('a discarded walk leaves nothing behind', async () => {
+    await ada.start();
+    await ada.go(200);
+    await ada.recorder.discard();
+    await phone.pass(10_000);
+    expect([outing(), journalKeys(), await history()]).toEqual([null, [], []]);
+    expect(phone.state.workouts.size).toBe(0);
+  });
+});
+
+describe('without a permission', () => {
+  test('location: time and steps are rebuilt after the app was suspended', async () => {
+    phone.state.access.location = 'denied';
+    await ada.start();
+    await ada.go(10, { steps: 20 });
+    await phone.fire('front', false);
+    ada.goSuspended(1200, 2000);
+    await phone.fire('front', true);
+    expect(outing()).toMatchObject({ paused: false, elapsedS: 1210, steps: 2020 });
+    const walk = await ada.finish();
+    expect(walk).toMatchObject({ steps: 2020, route: [], thumbnail: null, healthLacks: [] });
+    expectAbout(walk.distanceM, 1480);
+  });
+
+  test('motion: steps come from Health, also those that it hears of late', async () => {
+    Object.assign(phone.state.access, { motion: 'denied', location: 'denied' });
+    phone.device.pedometer.stepsBetween = () => Promise.reject(new Error('Not authorised'));
+    await ada.start();
+    await ada.go(600, { steps: 700 });
+    expect(outing().steps).toBe(0);
+    const walk = await ada.finish();
+    expect(walk).toMatchObject({ steps: 700, stepsFromHealth: true });
+
+    phone.state.stepsBetween = () => 1000;
+    await phone.account.walks.catchUpWithHealth(walk);
+    const [later] = await history();
+    expect(later.steps).toBe(1000);
+    expectAbout(later.distanceM, 730);
+  });
+
+  test('health: the walk is kept, and its workout can be saved later', async () => {
+    jest.spyOn(phone.device.workouts, 'save').mockRejectedValueOnce(new Error('Not authorised'));
+    const walk = await ada.walk();
+    expect(walk.healthSaved).toBe(false);
+    await phone.account.walks.saveWorkout(walk);
+    expect(await history()).toMatchObject([{ healthSaved: true }]);
+    expect(phone.state.workouts.get(walk.id).route).toEqual(walk.route);
+  });
+});
