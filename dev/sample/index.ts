@@ -1,4 +1,5 @@
 import { requestFriend } from '@amblekin/core/contracts/friends';
+import { putHome } from '@amblekin/core/contracts/places';
 import { MINUTE_MS, SECOND_MS } from '@amblekin/core/rules/days';
 import { httpApi } from '../../mobile/src/lib/httpApi';
 import type { ServerParts } from '../../server/src/parts';
@@ -10,6 +11,8 @@ import { keepWalking } from './walker';
 
 const ask = (from: SamplePerson, to: SamplePerson) =>
   from.call(requestFriend, { body: { userId: to.userId } });
+
+const settle = (person: SamplePerson) => person.call(putHome, { body: person.home });
 
 async function makeFriends({ logins, friends, strangers: [hopeful] }: SampleCast) {
   for (const login of logins) {
@@ -40,6 +43,7 @@ export async function startSampleWorld(serverUrl: string, parts: ServerParts) {
 
   if (friends.every(friend => friend.isNew)) {
     const cast = { logins: await signIn(TEST_LOGINS.map(loginProfile)), friends, strangers };
+    await Promise.all([...cast.logins, ...everyone].map(settle));
     await makeFriends(cast);
     await makeSampleGroups(cast, parts);
   }

@@ -14,6 +14,7 @@ import { getDevClock, putDevClock, signDevIdentity } from '../contracts';
 import { localPushGateway } from '../push/gateway';
 import { startDevClock } from './clock';
 import { openDevApple } from './identity';
+import { devPlaces } from './places';
 
 interface DevServerOptions {
   databaseUrl: string;
@@ -56,6 +57,7 @@ export async function startDevServer({
     log,
     db,
     clock,
+    places: devPlaces,
     rateScale: 1,
     apple: createAppleGateway({ keys: apple.keys, bundleId: settings.APPLE_BUNDLE_ID }),
   };

@@ -3,8 +3,12 @@ import { exportJWK, generateKeyPair } from 'jose';
 import { withConnection } from '../../server/src/database/faults';
 import { migrate } from '../../server/src/database/migrate';
 import { ensureDatabase } from './databases';
+import { preparePlaces } from './places';
 
-/** Creates and migrates a database, and adds what dev keeps there: its clock and its signing key. */
+/**
+ * Creates and migrates a database, and adds what dev keeps there: its clock and its signing key.
+ * Then makes the place index, the other data that a dev server needs.
+ */
 export async function prepareDatabase(url: string) {
   await ensureDatabase(url);
   await migrate(url, fileURLToPath(new URL('../../server/migrations', import.meta.url)));
@@ -19,4 +23,5 @@ export async function prepareDatabase(url: string) {
       await exportJWK(privateKey),
     ]);
   });
+  await preparePlaces();
 }

@@ -8,6 +8,7 @@ import { openAppleTokens } from './gateways/appleTokens';
 import { startJobTicker } from './jobs/ticker';
 import { createLog } from './log';
 import type { ServerParts } from './parts';
+import { openPlaces } from './places';
 import { runUntilStopped } from './runUntilStopped';
 import { listen, serve } from './server';
 import { readSettings } from './settings';
@@ -15,12 +16,14 @@ import { readSettings } from './settings';
 await runUntilStopped(async () => {
   loadDotenv({ quiet: true });
   const settings = readSettings(process.env);
+  const places = openPlaces(fileURLToPath(new URL('../dist/places.bin', import.meta.url)));
   await migrate(settings.DATABASE_URL, fileURLToPath(new URL('../migrations', import.meta.url)));
 
   const log = createLog('info');
   const parts: ServerParts = {
     settings,
     log,
+    places,
     db: openDatabase(settings.DATABASE_URL, log),
     clock: { now: () => new Date() },
     apple: createAppleGateway({

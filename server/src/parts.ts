@@ -3,6 +3,7 @@ import type { Database } from './database/pool';
 import type { AppleGateway } from './gateways/apple';
 import type { AppleTokens } from './gateways/appleTokens';
 import type { PushGateway } from './gateways/push';
+import type { Places } from './places';
 import type { Settings } from './settings';
 
 export interface Clock {
@@ -15,6 +16,7 @@ export interface ServerParts {
   clock: Clock;
   log: Logger;
   settings: Settings;
+  places: Places;
   apple: AppleGateway;
   appleTokens?: AppleTokens;
   push?: PushGateway;
