@@ -1,5 +1,6 @@
 // How a walk changes with each thing that happens to it. Pure, and the same for phone and watch.
 import { deviceDate, SECOND_MS } from '@amblekin/core/rules/days';
+import { drawRoute, makesArt } from '@amblekin/core/rules/routeArt';
 import {
   addReading,
   metresWalked,
@@ -10,6 +11,8 @@ import {
   type RoutePoint,
 } from '@amblekin/core/rules/walkDistance';
 import { WALK_FORMAT, type Span, type WalkUnderWay } from '../offline/storedWalk';
+
+const THUMBNAIL_POINTS = 100;
 
 /** A walk, and the route points that it has gained. */
 export interface Progress {
@@ -68,6 +71,28 @@ export const resumed = (walk: WalkUnderWay, nowMs: number): WalkUnderWay => ({
   span: spanFrom(nowMs),
   meter: resumeMeter(walk.meter, nowMs),
 });
+
+/** The facts of a walk that has ended, before Health has heard of it. */
+export function summed({ walk, route }: Progress) {
+  const { format, id, date, startedAt, isPrivate } = walk;
+  const { durationMs, ...totals } = totalsOf(walk);
+  return {
+    ...totals,
+    format,
+    id,
+    date,
+    startedAt,
+    isPrivate,
+    on: 'phone' as const,
+    // The last span ends too early if the clock was set back on the way.
+    endedAt: Math.max(walk.span.toMs, startedAt + durationMs),
+    spans: spansOf(walk),
+    stepsFromHealth: false,
+    thumbnail: totals.distanceM && makesArt(route) ? drawRoute(route, THUMBNAIL_POINTS) : null,
+    healthSaved: false,
+    healthLacks: [],
+  };
+}
 
 type Stretch = Pick<Span, 'fromMs' | 'toMs'>;
 

@@ -1,6 +1,5 @@
 import { artStyle, SESSIONS_PER_WALK, type ArtStyle } from '@amblekin/core/contracts/shapes';
 import { inTurn } from '@amblekin/core/rules/inTurn';
-import { drawRoute, makesArt } from '@amblekin/core/rules/routeArt';
 import type { Reading } from '@amblekin/core/rules/walkDistance';
 import { z } from 'zod';
 import type { Workout } from '../device/workouts';
@@ -13,9 +12,8 @@ import { openRecorder } from './recorder';
 import { startShapeSharing } from './shapeSharing';
 import { exportWalks } from './walkExport';
 import { recount, writeWorkout } from './walkHealth';
-import { begun, between, replayed, spansOf, totalsOf, type Progress } from './walkProgress';
+import { begun, between, replayed, summed, type Progress } from './walkProgress';
 
-const THUMBNAIL_POINTS = 100;
 // Far more than can be waiting on the watch at once.
 const REMEMBERED_SESSIONS = 100;
 
@@ -31,6 +29,7 @@ export interface WatchWalk {
   steps: number;
   readings: Reading[];
   healthSaved: boolean;
+  isPrivate: boolean;
 }
 
 /** One person's walks: the recorder, and all that happens to a walk once it has ended. */
@@ -52,23 +51,12 @@ export async function openWalks(parts: AccountParts) {
     company.getState().flatMap(met => (met.walkId === walkId ? met.sessionId : []));
   const keeping = inTurn();
 
-  function summed({ walk, route }: Progress): FinishedWalk {
-    const { format, id, date, startedAt, isPrivate } = walk;
-    const { durationMs, ...totals } = totalsOf(walk);
-    return {
-      ...{ format, id, date, startedAt, isPrivate, ...totals },
-      on: 'phone',
-      endedAt: Math.max(walk.span.toMs, startedAt + durationMs),
-      spans: spansOf(walk),
-      stepsFromHealth: false,
-      thumbnail: totals.distanceM && makesArt(route) ? drawRoute(route, THUMBNAIL_POINTS) : null,
-      artStyle: lastStyle.getState(),
-      shapeAngle: 2 * Math.PI * secureRandom(),
-      healthSaved: false,
-      healthLacks: [],
-      sessionIds: sessionsOf(id).slice(-SESSIONS_PER_WALK),
-    };
-  }
+  const finished = (ended: Progress): FinishedWalk => ({
+    ...summed(ended),
+    artStyle: lastStyle.getState(),
+    shapeAngle: 2 * Math.PI * secureRandom(),
+    sessionIds: sessionsOf(ended.walk.id).slice(-SESSIONS_PER_WALK),
+  });
 
   async function saveWorkout(walk: FinishedWalk) {
     const outcome = await writeWorkout(device, walk, await archive.route(walk.id));
@@ -100,7 +88,7 @@ export async function openWalks(parts: AccountParts) {
     },
     async keep(ended) {
       const hasMotion = (await device.pedometer.access().catch(() => null)) === 'granted';
-      const walk = { ...summed(ended), stepsFromHealth: !hasMotion };
+      const walk = { ...finished(ended), stepsFromHealth: !hasMotion };
       await keep({ ...walk, ...(await recount(device, walk)) }, ended);
     },
   });
@@ -115,15 +103,15 @@ export async function openWalks(parts: AccountParts) {
 
     /** Resolves once the walk is in storage, or is found to have been stored before. */
     async importWalk({ id, pauses, readings, ...reported }: WatchWalk) {
-      const { startedAt, endedAt, steps, healthSaved } = reported;
+      const { startedAt, endedAt, steps, healthSaved, isPrivate } = reported;
       const instant = (atMs: number) => ({ fromMs: atMs, toMs: atMs });
       const spans = between([instant(startedAt), ...pauses, instant(endedAt)]);
       // The final count may be ahead of the readings. Alone among fixes, it would look like a leap.
       const endsOnCount =
         steps > 0 && (readings.some(one => one.steps) || !readings.some(one => one.fix));
       const lastCount = endsOnCount ? [{ t: spans.at(-1)?.toMs ?? endedAt, steps }] : [];
-      const ended = replayed(begun(id, false, startedAt), spans, readings.concat(lastCount));
-      await keep({ ...summed(ended), on: 'watch', steps, healthSaved }, ended);
+      const ended = replayed(begun(id, isPrivate, startedAt), spans, readings.concat(lastCount));
+      await keep({ ...finished(ended), on: 'watch', steps, healthSaved }, ended);
     },
 
     /** Health hears of steps minutes after they were taken. */
