@@ -22,6 +22,11 @@ ALTER TABLE users
 
 CREATE TYPE ranking_period AS ENUM ('today', 'sevenDay');
 
+CREATE FUNCTION periods_ending(today date) RETURNS TABLE (period ranking_period, first_date date)
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT 'today'::ranking_period, today UNION ALL SELECT 'sevenDay', today - 6
+$$;
+
 -- Cuts the order of a board into short runs, and never decreases along it.
 -- The great tie at zero steps is cut by the minute.
 CREATE FUNCTION bucket_of(steps integer, updated_at timestamptz) RETURNS integer
@@ -66,7 +71,7 @@ LANGUAGE sql STABLE PARALLEL SAFE AS $$
     least(day_start(local.date + 1, u.time_zone), silent_from(u.uploaded_at))
   FROM users u,
     LATERAL (SELECT (instant AT TIME ZONE u.time_zone)::date) local (date),
-    LATERAL (VALUES ('today'::ranking_period, local.date), ('sevenDay', local.date - 6)) span (period, first_date),
+    periods_ending(local.date) span,
     step_total(u.id, span.first_date, local.date, true) total
   WHERE u.public_boards AND u.deleted_at IS NULL AND u.suspended_at IS NULL
     AND instant < silent_from(u.uploaded_at) AND total.updated_at IS NOT NULL

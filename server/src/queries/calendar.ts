@@ -4,6 +4,10 @@ import type { Queryable } from '../database/pool';
 export const localDateOf = (row: string, instant: string) =>
   `(${instant}::timestamptz AT TIME ZONE ${row}.time_zone)::date`;
 
+/** The same as a table with a `date`. OFFSET keeps PostgreSQL from working it out again at each use. */
+export const localDateRow = (row: string, instant: string) =>
+  `LATERAL (SELECT ${localDateOf(row, instant)} AS date OFFSET 0)`;
+
 /** SQL for an instant inside JSON, written as `toISOString` would, so that such texts sort by time. */
 export const isoTextOf = (instant: string) =>
   `to_char(${instant} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -4,24 +4,24 @@ import { blockedWith } from './visibility';
 
 export type PublicScope = Exclude<Scope, 'friends'>;
 
-const perScope = (sql: (one: PublicScope) => string) =>
-  scope.exclude(['friends']).options.map(sql).join(', ');
+const PUBLIC_SCOPES = scope.exclude(['friends']).options;
 
 /** A board's id, from a row of `users` or `standings`. */
-export const boardOf = (row: string, one: PublicScope) =>
+export const boardIdOf = (row: string, one: PublicScope) =>
   one === 'world' ? '0' : `${row}.${one}_board`;
 
 export const orderOf = (row: string) => `${row}.minus_steps, ${row}.updated_at, ${row}.user_id`;
 
 const sharesBoard = (viewer: string, one: PublicScope) =>
-  `${boardOf('s', one)} = ${boardOf(viewer, one)}`;
+  `${boardIdOf('s', one)} = ${boardIdOf(viewer, one)}`;
 
 /**
  * A table of `scope`, `ahead` and `size` for the viewer's boards, without those hidden by a block.
  * `mark` is a position in the order, with the columns of `standings`. If it has only a period,
  * `ahead` is null.
  */
-export function placingsAt(viewer: string, mark: string) {
+export function placingsAt(viewer: string, mark: string, scopes = PUBLIC_SCOPES) {
+  const perScope = (sql: (one: PublicScope) => string) => scopes.map(sql).join(', ');
   const isAhead = `(${orderOf('s')}) < (${orderOf(mark)})`;
   const peopleIn = (shift: number, nodes: string) => `(
     SELECT coalesce(sum(people), 0) FROM board_counts
@@ -46,7 +46,7 @@ export function placingsAt(viewer: string, mark: string) {
       )}
       FROM standings s WHERE s.period = ${mark}.period AND s.user_id = ANY (ARRAY ${blockedWith(`${viewer}.id`)})
     ) blocked, LATERAL (
-      VALUES ${perScope(one => `('${one}', ${boardOf(viewer, one)}, near.${one}, blocked.${one}, blocked.${one}_ahead)`)}
+      VALUES ${perScope(one => `('${one}', ${boardIdOf(viewer, one)}, near.${one}, blocked.${one}, blocked.${one}_ahead)`)}
     ) own (scope, board, ahead_in_bucket, hidden, hidden_ahead)
     WHERE own.board IS NOT NULL)`;
 }
@@ -62,7 +62,7 @@ export function standingsAfter(viewer: string, one: PublicScope, mark: string, l
     SELECT s.* FROM (
       SELECT node, people, sum(people) FILTER (WHERE node > ${mark}.bucket) OVER (ORDER BY node) - people AS passed
       FROM board_counts
-      WHERE board = ${boardOf(viewer, one)} AND period = ${mark}.period AND shift = 0 AND node >= ${mark}.bucket
+      WHERE board = ${boardIdOf(viewer, one)} AND period = ${mark}.period AND shift = 0 AND node >= ${mark}.bucket
       ORDER BY node LIMIT ${enough} + 1
     ) leaf, LATERAL (
       SELECT s.period, s.bucket, ${orderOf('s')} FROM standings s

@@ -2,10 +2,10 @@ import type { Period } from '@amblekin/core/contracts/fields';
 import type { BoardRow, Standings } from '@amblekin/core/contracts/rankings';
 import type { NamedQuery, Queryable } from '../database/pool';
 import type { Mark } from './boardCursor';
-import { isoTextOf, localDateOf } from './calendar';
-import { boardOf, orderOf, placingsAt, standingsAfter, type PublicScope } from './countedTree';
+import { isoTextOf, localDateRow } from './calendar';
+import { boardIdOf, orderOf, placingsAt, standingsAfter, type PublicScope } from './countedTree';
 import { refreshStandings } from './standings';
-import { idsIn, totalOver } from './totals';
+import { idsIn } from './totals';
 
 const VIEWER_FIELDS = `viewer.id AS "viewerId",
   (SELECT stale_at <= $2 FROM standings WHERE user_id = viewer.id AND period = 'sevenDay') AS stale`;
@@ -24,24 +24,23 @@ async function readFresh<Row>(
   return read();
 }
 
-const standingAsJson = (period: Period) => `(
-  SELECT json_build_object('steps', steps, 'flagged', flagged, 'scopes', (
-    SELECT json_object_agg(scope, json_build_object('rank', ahead + 1, 'of', size))
-    FROM (
-      SELECT * FROM (SELECT '${period}'::ranking_period AS period, viewer.id AS user_id) wanted
-      LEFT JOIN standings USING (user_id, period)
-    ) mine, LATERAL ${placingsAt('viewer', 'mine')} placings))
-  FROM ${totalOver(period, 'viewer.id', localDateOf('viewer', '$2'), 'false')})`;
-
 const PUBLIC_STANDINGS = {
   name: 'public-standings',
-  text: `SELECT ${VIEWER_FIELDS}, ${standingAsJson('today')} AS today, ${standingAsJson('sevenDay')} AS "sevenDay"
-         FROM users viewer WHERE viewer.id = ANY (${idsIn('$1')})`,
+  text: `SELECT ${VIEWER_FIELDS}, (
+           SELECT json_object_agg(mine.period, json_build_object('steps', total.steps, 'flagged', total.flagged, 'scopes', (
+             SELECT json_object_agg(scope, json_build_object('rank', ahead + 1, 'of', size))
+             FROM ${placingsAt('viewer', 'mine')} placings)))
+           FROM (
+             SELECT * FROM periods_ending(local.date)
+             LEFT JOIN (SELECT * FROM standings WHERE user_id = viewer.id) own USING (period)
+           ) mine, step_total(viewer.id, mine.first_date, local.date, false) total
+         ) AS standings
+         FROM users viewer, ${localDateRow('viewer', '$2')} local WHERE viewer.id = ANY (${idsIn('$1')})`,
 };
 
 /** Each viewer's stored totals, and their place on every public board that they have. */
 export const publicStandingsOf = (db: Queryable, viewerIds: string[], now: Date) =>
-  readFresh<Standings>(db, PUBLIC_STANDINGS, [viewerIds, now]);
+  readFresh<{ standings: Standings }>(db, PUBLIC_STANDINGS, [viewerIds, now]);
 
 const rowAsJson = (standing: string, rank: string) => `(
   SELECT to_json(shown) FROM (
@@ -51,11 +50,11 @@ const rowAsJson = (standing: string, rank: string) => `(
 
 function pageQuery(scope: PublicScope): NamedQuery {
   const rankOf = (mark: string) =>
-    `(SELECT ahead + 1 FROM ${placingsAt('viewer', mark)} placings WHERE scope = '${scope}')`;
+    `(SELECT ahead + 1 FROM ${placingsAt('viewer', mark, [scope])} placings)`;
   return {
     name: `${scope}-page`,
     text: `WITH viewer AS (
-             SELECT * FROM users u WHERE id = $1 AND ${boardOf('u', scope)} IS NOT NULL
+             SELECT * FROM users u WHERE id = $1 AND ${boardIdOf('u', scope)} IS NOT NULL
            ), mark AS MATERIALIZED (
              SELECT $3::ranking_period AS period, bucket_of($4, $5) AS bucket,
                -$4 AS minus_steps, $5 AS updated_at, $6::uuid AS user_id, $7::integer AS wanted

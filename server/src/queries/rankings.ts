@@ -48,7 +48,7 @@ export async function standingsOf(db: Queryable, viewerIds: string[], now: Date)
     publicStandingsOf(db, viewerIds, now),
   ]);
   return new Map<string, Standings>(
-    viewers.map(({ viewerId, ...inPublic }) => {
+    viewers.map(({ viewerId, standings: inPublic }) => {
       const standing = (period: Period) => ({
         ...inPublic[period],
         scopes: {

@@ -1,6 +1,6 @@
 import type { Period, Person } from '@amblekin/core/contracts/fields';
 import type { Queryable } from '../database/pool';
-import { isoTextOf, localDateOf } from './calendar';
+import { isoTextOf, localDateRow } from './calendar';
 import { isPresent } from './visibility';
 
 interface PeriodTotal {
@@ -19,17 +19,12 @@ export interface Totals extends Person, Record<Period, PeriodTotal> {
 /** SQL for a list of ids. PostgreSQL would plan a named query anew for each short list whose length it saw. */
 export const idsIn = (placeholder: string) => `(SELECT ${placeholder}::uuid[])::uuid[]`;
 
-const EARLIER_DAYS: Record<Period, number> = { today: 0, sevenDay: 6 };
-
-/** SQL for the one-row table of a person's total over the period that ends on a date. */
-export const totalOver = (period: Period, userId: string, date: string, inPublic: string) =>
-  `step_total(${userId}, ${date} - ${EARLIER_DAYS[period]}, ${date}, ${inPublic})`;
-
 const totalAsJson = (period: Period) => `(
   SELECT to_json(total) FROM (
     SELECT steps, distance_m AS "distanceM", flagged,
       ${isoTextOf('coalesce(updated_at, u.created_at)')} AS "updatedAt"
-    FROM ${totalOver(period, 'u.id', 'local.date', '$3')}) total)`;
+    FROM periods_ending(local.date), step_total(u.id, first_date, local.date, $3)
+    WHERE period = '${period}') total)`;
 
 const TOTALS = {
   name: 'totals',
@@ -37,7 +32,7 @@ const TOTALS = {
            NOT u.live_step_timing AS hourly,
            coalesce($2 < silent_from(u.uploaded_at), false) AS ranked,
            ${totalAsJson('today')} AS today, ${totalAsJson('sevenDay')} AS "sevenDay"
-         FROM users u, LATERAL (SELECT ${localDateOf('u', '$2')} AS date) local
+         FROM users u, ${localDateRow('u', '$2')} local
          WHERE u.id = ANY (${idsIn('$1')}) AND ${isPresent('u')}`,
 };
 
