@@ -1,13 +1,11 @@
 import { DAY_MS, shiftDate } from '@amblekin/core/rules/days';
 import fc from 'fast-check';
-import { journeyAtKm, makeGroup } from '../../test/support/groups';
+import { journeyAtKm, makeGroup, noticeTitles } from '../../test/support/groups';
 import { caller } from '../../test/support/person';
 import { worldPerTest } from '../../test/support/world';
 
 const world = worldPerTest();
 const day = (date, distanceM, steps = 1000) => ({ date, steps, distanceM });
-const noticeTitles = async person =>
-  (await person.get('/notices?inApp=true')).body.notices.map(notice => notice.title);
 
 test('12 km along stops at 0, 10 and 25 km is the second town and 48%', async () => {
   const [ada, ben] = await world.people('Ada', 'Ben');

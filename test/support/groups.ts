@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { movedByM } from '@amblekin/core/rules/geo';
+import { sampleShape } from '../../dev/sample/shapes';
 
 const TOWNS = ['Ashby', 'Brookfield', 'Carrow', 'Dunmere', 'Elmstead'];
 
@@ -40,3 +42,20 @@ export async function makeGroup(owner, others = [], details = {}) {
       (await person.get(`${path}?period=${period}`).expect(200)).body,
   };
 }
+
+let shapesMade = 0;
+
+/** Turns a person's sharing on, and shares a different walk for each date. Resolves to their ids. */
+export async function shareWalks(person, dates, extra = {}) {
+  await person.patch('/me', { shareRouteShape: true }).expect(200);
+  const shared = [];
+  for (const date of dates) {
+    const walkId = randomUUID();
+    const shape = { date, points: sampleShape(shapesMade++), ...extra };
+    shared.push({ walkId, ...(await person.put(`/shapes/${walkId}`, shape).expect(200)).body });
+  }
+  return shared;
+}
+
+export const noticeTitles = async person =>
+  (await person.get('/notices?inApp=true').expect(200)).body.notices.map(notice => notice.title);

@@ -4,6 +4,7 @@ import { id, instant, localDate, nothing, period, person, timeZone } from './fie
 import { journey, journeyChoice } from './journeys';
 import { liveBoard } from './rankings';
 import { nameText, proseText } from './text';
+import { weekGlimpse } from './weekInLines';
 
 export const groupName = nameText(3, 40);
 export const GROUP_SEARCH_MAX = 80;
@@ -102,6 +103,7 @@ const insideView = liveBoard.extend({
   dailyM: z.int(),
   estimatedFinish: localDate.nullable(),
   earlierJourneys: z.array(finishedJourney),
+  latestWeek: weekGlimpse.nullable(),
   /** This public board leaves out an implausible day of the caller's. */
   ownDayLeftOut: z.boolean(),
 });

@@ -2,13 +2,17 @@ import { z } from 'zod';
 import { JOURNEY_MAX_STOPS, JOURNEY_MIN_STOPS, repeatedStopIn } from '../rules/journey';
 import { endpoint } from './endpoint';
 import { id } from './fields';
+import { geoPoint } from './places';
 import { nameText } from './text';
 
 export const JOURNEY_TITLE_MAX = 80;
 
-const position = { lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) };
-
-const stop = z.object({ order: z.int(), name: z.string(), ...position, cumulativeM: z.int() });
+const stop = z.object({
+  order: z.int(),
+  name: z.string(),
+  ...geoPoint.shape,
+  cumulativeM: z.int(),
+});
 
 export const journey = z.object({
   id,
@@ -18,7 +22,7 @@ export const journey = z.object({
 });
 
 const plannedStops = z
-  .array(z.object({ name: nameText(1, 100), ...position }))
+  .array(z.object({ name: nameText(1, 100), ...geoPoint.shape }))
   .min(JOURNEY_MIN_STOPS, `A journey needs at least ${JOURNEY_MIN_STOPS} towns`)
   .max(JOURNEY_MAX_STOPS, `A journey has at most ${JOURNEY_MAX_STOPS} towns`)
   .refine(towns => !repeatedStopIn(towns), 'The same town cannot come twice running');

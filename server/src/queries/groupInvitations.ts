@@ -5,7 +5,6 @@ import { DAY_MS } from '@amblekin/core/rules/days';
 import { INVITE_DAYS } from '@amblekin/core/rules/inviteCode';
 import type { Queryable } from '../database/pool';
 import { announce } from './events';
-import { lockAsMember } from './groupAccess';
 import { GROUPS_WITH_JOURNEYS, PREVIEW_FIELDS } from './groups';
 import { raiseNotice } from './notices';
 import { maySee } from './visibility';
@@ -15,7 +14,8 @@ const INVITATIONS_LISTED = 50;
 /** SQL for the invitations that a person can still take up. */
 export const openInvitationsOf = (userId: string, now: string) => `(
   SELECT i.*, inviter.display_name FROM group_invitations i JOIN users inviter ON inviter.id = i.inviter_id
-  WHERE i.user_id = ${userId} AND i.expires_at > ${now} AND ${maySee(userId, 'inviter')})`;
+  WHERE i.user_id = ${userId} AND i.expires_at > ${now} AND ${maySee(userId, 'inviter')}
+    AND NOT EXISTS (SELECT FROM memberships WHERE group_id = i.group_id AND user_id = i.user_id))`;
 
 export async function invitationsFor(db: Queryable, userId: string, now: Date) {
   const invitations = await db.rows<GroupPreview & { from: Person }>(
@@ -32,11 +32,10 @@ export async function invitationsFor(db: Queryable, userId: string, now: Date) {
 export async function invitePerson(
   tx: Queryable,
   groupId: string,
-  inviterId: string,
+  { inviterId, isOwner }: { inviterId: string; isOwner: boolean },
   userId: string,
   now: Date,
 ) {
-  const { isOwner } = await lockAsMember(tx, groupId, inviterId);
   const guest = await tx.maybe<{ isMember: boolean; removed: boolean }>(
     `SELECT EXISTS (SELECT FROM memberships WHERE group_id = $1 AND user_id = u.id) AS "isMember",
             EXISTS (SELECT FROM group_removals WHERE group_id = $1 AND user_id = u.id) AS removed
@@ -46,14 +45,14 @@ export async function invitePerson(
   if (!guest) throw refusal('not-allowed');
   if (guest.removed && !isOwner)
     throw refusal('owner-only', 'Only the group’s owner can invite that person.');
-  // A refusal here would give a hidden member away.
-  if (guest.isMember) return;
 
   await tx.rows(
     `INSERT INTO group_invitations (group_id, user_id, inviter_id, expires_at) VALUES ($1, $2, $3, $4)
      ON CONFLICT (group_id, user_id, inviter_id) DO UPDATE SET expires_at = $4`,
     [groupId, userId, inviterId, new Date(now.getTime() + INVITE_DAYS * DAY_MS)],
   );
+  // A member's invitation is stored and never shown. Refusing it would give a hidden member away.
+  if (guest.isMember) return;
   const onceKey = `${groupId} ${inviterId}`;
   await raiseNotice(
     tx,

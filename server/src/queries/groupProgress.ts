@@ -4,6 +4,7 @@ import { localDateOf } from './calendar';
 import { announce } from './events';
 import { lockGroup, memberIdsOf } from './groupAccess';
 import { raiseNotice } from './notices';
+import { idsIn } from './totals';
 import { isPresent } from './visibility';
 
 const PACE_DAYS = 7;
@@ -80,7 +81,7 @@ export async function advanceGroupsOf(db: Database, userIds: string[], now: Date
   const groups = await db.rows<{ id: string }>(
     {
       name: 'groups-at-a-new-town',
-      text: `${AT_A_NEW_TOWN} AND j.group_id = ANY (ARRAY (SELECT group_id FROM contributions WHERE user_id = ANY ($1)))`,
+      text: `${AT_A_NEW_TOWN} AND j.group_id = ANY (ARRAY (SELECT group_id FROM contributions WHERE user_id = ANY (${idsIn('$1')})))`,
     },
     [userIds],
   );

@@ -11,6 +11,7 @@ import { liveRow } from './presence';
 import { privateBoard } from './smallBoards';
 import { totalsOf } from './totals';
 import { blockedWith } from './visibility';
+import { latestWeekOf } from './weekInLines';
 
 /** Strangers see no presence, no implausible day, and no date, which hints at where someone is. */
 async function publicBoard(
@@ -56,10 +57,11 @@ export async function viewOf(
   period: Period,
   now: Date,
 ): Promise<GroupView> {
-  const [board, pace, earlierJourneys] = await Promise.all([
+  const [board, pace, earlierJourneys, latestWeek] = await Promise.all([
     boardOf(db, group, period, now),
     paceOf(db, group.id, now),
     earlierJourneysOf(db, group.id),
+    latestWeekOf(db, group.id, group.membership.userId),
   ]);
   if (!pace) throw noSuchGroup();
   const remainingM = journeyLengthM(group.journey.stops) - group.progressM;
@@ -70,5 +72,6 @@ export async function viewOf(
     dailyM: pace.dailyM,
     estimatedFinish: remainingM > 0 ? finishDate(remainingM, pace.dailyM, pace.today) : null,
     earlierJourneys,
+    latestWeek,
   };
 }

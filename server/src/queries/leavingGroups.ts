@@ -1,6 +1,6 @@
 import type { Queryable } from '../database/pool';
 import { announceToMembers, lockGroup } from './groupAccess';
-import { withdrawInvites } from './groupInvitations';
+import { dropInvitationsTo, withdrawInvites } from './groupInvitations';
 import { advanceGroup } from './groupProgress';
 import { noSuchMember, setOwner } from './members';
 import { isPresent } from './visibility';
@@ -32,6 +32,7 @@ export async function leaveGroup(tx: Queryable, groupId: string, userId: string,
   if (!left) throw noSuchMember();
   await tx.rows('UPDATE groups SET member_count = member_count - 1 WHERE id = $1', [groupId]);
   await withdrawInvites(tx, groupId, userId);
+  await dropInvitationsTo(tx, groupId, userId);
   if (left.wasOwner) await passOn(tx, groupId);
 }
 

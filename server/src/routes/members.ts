@@ -12,13 +12,7 @@ import {
 import { refusal } from '@amblekin/core/contracts/refusals';
 import type { ServerParts } from '../parts';
 import { spendAllowance } from '../queries/allowances';
-import {
-  lockAsMember,
-  lockAsOwner,
-  noSuchGroup,
-  requireMember,
-  standingIn,
-} from '../queries/groupAccess';
+import { lockAsMember, lockAsOwner, noSuchGroup, standingIn } from '../queries/groupAccess';
 import { dropInvitationsTo, invitePerson, withdrawInvites } from '../queries/groupInvitations';
 import { groupReplyFor, previewOf } from '../queries/groups';
 import { makeInvite, openInvite } from '../queries/invites';
@@ -30,12 +24,13 @@ export function memberRoutes(parts: ServerParts) {
   const { db } = parts;
   return [
     route(inviteToGroup, async ({ userId, params, body: { userId: guestId }, now }) => {
-      await requireMember(db, params.id, userId);
-      if (guestId) {
-        await spendAllowance(parts, userId, 'invitations');
-        await db.transaction(tx => invitePerson(tx, params.id, userId, guestId, now));
-      }
-      return makeInvite(parts, userId, params.id, now);
+      if (guestId) await spendAllowance(parts, userId, 'invitations');
+      return db.transaction(async tx => {
+        const { isOwner } = await lockAsMember(tx, params.id, userId);
+        if (guestId)
+          await invitePerson(tx, params.id, { inviterId: userId, isOwner }, guestId, now);
+        return makeInvite({ ...parts, db: { ...db, ...tx } }, userId, params.id, now);
+      });
     }),
 
     route(revokeGroupInvites, ({ userId, params }) =>
