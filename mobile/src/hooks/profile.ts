@@ -1,4 +1,4 @@
-import { displayName } from '@amblekin/core/contracts/me';
+import { displayName, exportMe } from '@amblekin/core/contracts/me';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';

@@ -5,14 +5,17 @@ import { OwnStepsPanel } from '../components/boards/OwnStepsPanel';
 import { PeriodChips } from '../components/boards/PeriodChips';
 import { RanksPanel } from '../components/boards/RanksPanel';
 import { StepAccessPanel } from '../components/boards/StepAccessPanel';
+import { TextButton } from '../components/common/Buttons';
 import { Loaded, OfflineNote } from '../components/common/Loaded';
 import { Page } from '../components/common/Page';
+import { useMe } from '../context/AccountContext';
 import { useStandings } from '../hooks/rankings';
 import { usePullToRefresh } from '../hooks/steps';
 import type { ScreenProps } from '../navigation/params';
 
 export function TodayScreen({ navigation }: ScreenProps<'TodayHome'>) {
   const [period, setPeriod] = useState<Period>('today');
+  const { homeCountry } = useMe();
   const standings = useStandings();
   return (
     <Page title="Today" onRefresh={usePullToRefresh()}>
@@ -29,6 +32,12 @@ export function TodayScreen({ navigation }: ScreenProps<'TodayHome'>) {
           />
         )}
       </Loaded>
+      {!homeCountry && standings.data && (
+        <TextButton
+          label="Set your home area for local ranks"
+          onPress={() => navigation.navigate('You', { screen: 'HomeArea', initial: false })}
+        />
+      )}
     </Page>
   );
 }

@@ -22,7 +22,7 @@ const randomCode = () =>
 
 /** An invite to a group, or with no group to be friends. One made within the hour is given again. */
 export async function makeInvite(
-  { db, settings }: ServerParts,
+  { db, settings }: { db: Queryable; settings: ServerParts['settings'] },
   makerId: string,
   groupId: string | null,
   now: Date,

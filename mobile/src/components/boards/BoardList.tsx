@@ -25,7 +25,9 @@ export function BoardList({ rows, header, footer, onRefresh, onEnd }: BoardListP
       ListFooterComponent={footer}
       // Left on, the list would follow its top row down when someone overtakes it.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: gaps.l }}
+      // The list reaches the screen's edges, so that it clips no card's shadow.
+      style={{ marginHorizontal: -gaps.l }}
+      contentContainerStyle={{ padding: gaps.l, paddingTop: gaps.xs }}
       refreshing={pull.busy}
       onRefresh={pull.run}
       onEndReached={onEnd}

@@ -1,27 +1,12 @@
 import { scope as scopes, type Scope, type Standing } from '@amblekin/core/contracts/rankings';
 import { PLAUSIBLE_DAY_M, PLAUSIBLE_DAY_STEPS } from '@amblekin/core/rules/limits';
-import Building from 'lucide-react-native/icons/building';
-import Flag from 'lucide-react-native/icons/flag';
-import Globe from 'lucide-react-native/icons/globe';
-import LandPlot from 'lucide-react-native/icons/land-plot';
-import Mountain from 'lucide-react-native/icons/mountain';
-import Users from 'lucide-react-native/icons/users';
 import { useMe } from '../../context/AccountContext';
 import { useUnits } from '../../context/ServicesContext';
 import { countLabel, distanceLabel } from '../../utils/labels';
 import { FactLine } from '../common/FactLine';
 import { RowsPanel } from '../common/Panel';
 import { Words } from '../common/Words';
-import { scopeName } from './scopes';
-
-const icons = {
-  friends: Users,
-  city: Building,
-  county: LandPlot,
-  state: Mountain,
-  country: Flag,
-  world: Globe,
-};
+import { scopeIcons, scopeName } from './scopes';
 
 export function RanksPanel({
   standing,
@@ -44,7 +29,7 @@ export function RanksPanel({
           return (
             <FactLine
               key={scope}
-              icon={icons[scope]}
+              icon={scopeIcons[scope]}
               label={name}
               {...reading}
               onPress={() => onOpen(scope)}

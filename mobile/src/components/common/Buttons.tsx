@@ -95,8 +95,7 @@ export function IconButton({
 
 const useStyles = stylesFor(tones => ({
   pill: {
-    paddingVertical: 14,
-    paddingHorizontal: gaps.l,
+    padding: 14,
     borderRadius: corners.pill,
     borderWidth: 1,
   },
@@ -107,6 +106,6 @@ const useStyles = stylesFor(tones => ({
   danger: { borderColor: tones.danger },
   hidden: { opacity: 0 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gaps.l, rowGap: gaps.s },
-  half: { flexGrow: 1, flexBasis: 110 * PixelRatio.getFontScale() },
+  half: { flexGrow: 1, flexBasis: 120 * PixelRatio.getFontScale() },
   icon: { alignItems: 'center' },
 }));

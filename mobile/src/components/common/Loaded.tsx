@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '../../context/AccountContext';
+import { useDevice } from '../../context/ServicesContext';
+import type { DeviceClock } from '../../device/system';
 import { useNow } from '../../hooks/useNow';
 import { isFinalRefusal, Unreachable } from '../../lib/api';
 import { problemText } from '../../lib/messages';
@@ -51,11 +53,15 @@ export function Loaded<Data>({
   );
 }
 
+// react-query stamps its answers by the engine's clock, not the one that was handed in.
+const byClock = (clock: DeviceClock, stampMs: number) => clock.now() - (Date.now() - stampMs);
+
 /** Sits above saved data for as long as it cannot be refreshed. */
 export function OfflineNote({ query }: { query: Answer<unknown> }) {
   const styles = useStyles();
   const { quiet } = useLook();
   const nowMs = useNow();
+  const { clock } = useDevice();
   const offline = useStore(useAccount().connection.state, state => state.offline);
   if (query.data === undefined || isFinalRefusal(query.error) || (!offline && !query.error))
     return null;
@@ -63,7 +69,7 @@ export function OfflineNote({ query }: { query: Answer<unknown> }) {
     <Row gap="s" role="status" accessible style={styles.note}>
       <CloudOff color={quiet} size={16} />
       <Words kind="supporting" style={styles.words}>
-        Offline, last updated {momentLabel(query.dataUpdatedAt, nowMs)}
+        Offline, last updated {momentLabel(byClock(clock, query.dataUpdatedAt), nowMs)}
       </Words>
     </Row>
   );

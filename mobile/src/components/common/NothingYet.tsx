@@ -35,7 +35,11 @@ export function NothingYet({ title, hint, action }: NothingYetProps) {
       <Words kind="supporting" centred>
         {hint}
       </Words>
-      {action && <PillButton {...action} />}
+      {action && (
+        <Column style={{ minWidth: 180 }}>
+          <PillButton {...action} />
+        </Column>
+      )}
     </Column>
   );
 }

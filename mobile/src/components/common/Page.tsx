@@ -2,7 +2,13 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/useAction';
 import { stylesFor, useLook } from '../../styles/look';
@@ -10,7 +16,9 @@ import { gaps, MIN_TARGET } from '../../styles/tokens';
 import { IconButton } from './Buttons';
 import { Words } from './Words';
 
-const SHORT_TITLE = 14;
+// About what a letter of a full-size title takes, and what the buttons beside it do.
+const TITLE_LETTER_WIDTH = 18;
+const SIDES_WIDTH = 2 * (MIN_TARGET + gaps.s);
 
 interface BackdropProps {
   children: ReactNode;
@@ -65,6 +73,7 @@ export function Page({
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState(stack => stack.routes[0]?.key === key);
+  const isLong = title.length * TITLE_LETTER_WIDTH > useWindowDimensions().width - SIDES_WIDTH;
   const header = (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -72,12 +81,7 @@ export function Page({
           <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
         )}
       </View>
-      <Words
-        role="heading"
-        kind={title.length > SHORT_TITLE ? 'longTitle' : 'title'}
-        centred
-        style={styles.fill}
-      >
+      <Words role="heading" kind={isLong ? 'longTitle' : 'title'} centred style={styles.fill}>
         {title}
       </Words>
       <View style={styles.side}>{action}</View>
