@@ -253,6 +253,6 @@ describe('in one batch', () => {
 test('a failure to move groups along is logged, and the upload stands', async () => {
   const ann = await world.person('Ann');
   await world.db.rows('ALTER TABLE journeys RENAME TO misplaced');
-  expect((await ann.upload(5000, 4000)).today.steps).toBe(5000);
+  expect((await ann.upload(5000)).today.steps).toBe(5000);
   expect(log.error).toHaveBeenCalledWith(expect.anything(), expect.stringMatching(/^groups/));
 });
