@@ -22,6 +22,7 @@ const watchWalk = (name = 'Sunday', startedAt = SUNDAY_MS) => ({
   pauses: [{ fromMs: startedAt + 120_000, toMs: startedAt + 180_000 }],
   steps: 450,
   healthSaved: true,
+  isPrivate: false,
   readings: Array.from({ length: 301 }, (_, s) => ({
     t: startedAt + s * 1000,
     fix: { ...movedByM(ada.here(), 0, s * 1.4), accuracyM: 5 },

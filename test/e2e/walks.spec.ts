@@ -127,6 +127,7 @@ test('a walk killed offline comes back paused, and ends in History', async ({
   await phone.change({ storageFull: false });
   await expect(phone.text(/can’t be saved just now/)).toBeHidden();
 
+  await phone.page.emulateMedia({ reducedMotion: 'reduce' });
   await phone.relaunch();
   await phone.tap(/^Walk paused · 15:\d\d/);
   await expect(phone.button('Resume')).toBeVisible();
@@ -137,7 +138,11 @@ test('a walk killed offline comes back paused, and ends in History', async ({
   await phone.tap('History');
   await expect(phone.heading('History')).toBeVisible();
   await phone.tap(/^Wednesday, 15 min, 1,[67]\d\d steps, 1\.2\d km/);
-  await expect(phone.role('img', /^Route art/)).toBeVisible();
+  // Under Reduce Motion the line is there from the art's first frame.
+  const firstFrame = await phone.page.waitForFunction(
+    () => document.querySelector('[aria-label^="Route art"]')?.innerHTML,
+  );
+  expect(await firstFrame.jsonValue()).toContain('fill="none"');
 });
 
 test('the summary of a walk together names the partner and trades shapes', async ({
@@ -145,7 +150,7 @@ test('the summary of a walk together names the partner and trades shapes', async
   world,
 }) => {
   const [ada, ben] = [
-    await world.person('Ada'),
+    await world.person('Ada', { hideStartAndFinish: false }),
     await world.person('Ben', { shareRouteShape: true }),
   ];
   await ada.befriend(ben);
@@ -171,6 +176,19 @@ test('the summary of a walk together names the partner and trades shapes', async
 
   await adas.tab('You');
   await adas.tap('Privacy & sharing');
+  // Ada's walk all but closed its loop, so trimming opens a wide gap between the shape's ends.
+  async function gapThatBenSees() {
+    const path = await bens
+      .role('img', 'The shape of Ada’s walk')
+      .locator('path')
+      .getAttribute('d');
+    const numbers = path.match(/[\d.]+/g).map(Number);
+    return Math.hypot(numbers[0] - numbers.at(-2), numbers[1] - numbers.at(-1));
+  }
+  const untrimmedGap = await gapThatBenSees();
+  await adas.tap('Hide start and finish');
+  await expect.poll(gapThatBenSees).toBeGreaterThan(1.5 * untrimmedGap);
+
   await adas.tap('Share route shapes');
   await adas.look('walk-stop-sharing-sheet');
   await adas.tap('Turn off');
