@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { patchMe } from '@amblekin/core/contracts/me';
 import { inviteToGroup } from '@amblekin/core/contracts/members';
+import { getNotices, markNoticesShown } from '@amblekin/core/contracts/notices';
 import { putSteps } from '@amblekin/core/contracts/steps';
 import { DAY_MS } from '@amblekin/core/rules/days';
 import { groupJobs } from '../../server/src/jobs/groups';
@@ -66,6 +67,13 @@ export async function makeSampleGroups(
   );
   await found('Café to Café', true, 'Via Francigena', strangers.slice(9, 16));
   await found('Pram Pushers', true, 'The Length of New Zealand', strangers.slice(15));
+
+  // Those towns are old news.
+  for (const { call } of logins) {
+    const { notices } = await call(getNotices, { query: { inApp: 'true' } });
+    const ids = notices.filter(notice => notice.kind === 'townReached').map(notice => notice.id);
+    await call(markNoticesShown, { body: { ids } });
+  }
 
   const club = await found('Book Club on Foot', false, 'Nakasendō', friends.slice(-2).reverse());
   for (const { userId } of logins)

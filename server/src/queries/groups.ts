@@ -67,11 +67,12 @@ export async function publicGroupsFor(
   const matches = words.map(
     (_, index) => `AND g.search_name LIKE '%' || searchable($${values.length + index + 1}) || '%'`,
   );
+  // With a plain "<", PostgreSQL expects no row after the smallest size, and sorts them all.
   const found = await db.rows<GroupPreview>(
     `SELECT ${PREVIEW_FIELDS} FROM (
        SELECT g.* FROM groups g JOIN users owner ON owner.id = g.owner_id
        WHERE g.is_public ${matches.join(' ')} AND ${maySee('$1', 'owner')}
-         AND ($2::integer IS NULL OR (g.member_count, g.id) < ($2, $3::uuid))
+         AND ($2::integer IS NULL OR ((g.member_count, g.id) <= ($2, $3::uuid) AND g.id <> $3))
          AND g.id NOT IN (
            SELECT group_id FROM memberships WHERE user_id = $1
            UNION ALL SELECT group_id FROM group_removals WHERE user_id = $1)
