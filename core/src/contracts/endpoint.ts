@@ -16,6 +16,9 @@ export interface Endpoint {
 
 export const endpoint = <const E extends Endpoint>(declared: E): E => declared;
 
+export const pathOf = ({ path }: Endpoint, params?: Record<string, string>) =>
+  path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? ''));
+
 type Part = 'params' | 'query' | 'body';
 
 export type RequestOf<E extends Endpoint> = { [P in Extract<keyof E, Part>]: z.input<E[P]> };

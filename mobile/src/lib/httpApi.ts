@@ -1,4 +1,9 @@
-import type { Endpoint, ReplyOf, RequestOf } from '@amblekin/core/contracts/endpoint';
+import {
+  pathOf,
+  type Endpoint,
+  type ReplyOf,
+  type RequestOf,
+} from '@amblekin/core/contracts/endpoint';
 import { refusal, Refusal, refusalBody } from '@amblekin/core/contracts/refusals';
 import axios from 'axios';
 import { Unreachable, type Api } from './api';
@@ -17,9 +22,7 @@ export function httpApi(serverUrl: string): Api {
       const response = await http
         .request<unknown>({
           method: endpoint.method,
-          url: endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
-            encodeURIComponent(params?.[name] ?? ''),
-          ),
+          url: pathOf(endpoint, params),
           params: query,
           data: body,
           headers: token ? { Authorization: `Bearer ${token}` } : {},

@@ -1,6 +1,5 @@
 import { expect, test as base } from '@playwright/test';
-import express from 'express';
-import { allowDevPage } from '../../../dev/server/allowDevPage';
+import { builtDevPage } from '../../../dev/server/allowDevPage';
 import { startWorld } from '../../support/world';
 import { phoneIn } from './phone';
 
@@ -15,9 +14,7 @@ const ALLOWED = {
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from its pattern.
   world: async ({}, provide) => {
-    const world = await startWorld({
-      extras: async () => [allowDevPage, express.static('.cache/dev-page')],
-    });
+    const world = await startWorld({ extras: builtDevPage });
     await provide(world);
     await world.stop();
   },
