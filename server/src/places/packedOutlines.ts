@@ -3,6 +3,9 @@ import type { Position } from 'geojson';
 import whichPolygon from 'which-polygon';
 import { packTexts, textAt, type PackedTexts } from './packedTexts';
 
+// Outlines are cut at the date line, and some stop a little short of it.
+const FARTHEST_LON = 179.9;
+
 type Box = [west: number, south: number, east: number, north: number];
 
 export interface Outline<Label> {
@@ -47,8 +50,7 @@ function unpacked<Label extends object>(
 }
 
 export function labelAt<Label extends object>(outlines: PackedOutlines<Label>, point: GeoPoint) {
-  // An outline leaves out its eastern edge, and both numbers name one meridian.
-  const [lon, lat] = [point.lon === 180 ? -180 : point.lon, point.lat];
+  const [lon, lat] = [Math.max(-FARTHEST_LON, Math.min(FARTHEST_LON, point.lon)), point.lat];
   return unpacked(outlines, [lon, lat, lon, lat])([lon, lat]);
 }
 
