@@ -7,7 +7,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { useRecording } from '../../hooks/walks';
 import { totalsOf } from '../../services/walkProgress';
 import { gaps } from '../../styles/tokens';
-import { countLabel, distanceLabel, paceLabel, timerLabel } from '../../utils/labels';
+import { distanceLabel, paceLabel, timerLabel } from '../../utils/labels';
 import { ButtonPair, PillButton, TextButton } from '../common/Buttons';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Figures } from '../common/Figures';
@@ -48,7 +48,7 @@ function LiveFigures() {
     useShallow(({ walk }) => {
       const { steps = 0, distanceM = 0, durationS = 0 } = walk ? totalsOf(walk) : {};
       return {
-        ...(hasCount && { Steps: countLabel(steps) }),
+        ...(hasCount && { Steps: steps }),
         ...((hasCount || hasFixes || distanceM > 0) && {
           Distance: distanceLabel(distanceM, units),
           Pace: paceLabel(durationS, distanceM, units),
@@ -122,7 +122,7 @@ export function WatchMeter() {
   return (
     <Panel style={FLOATING}>
       <Timer />
-      <Figures figures={{ Steps: countLabel(useOuting()?.steps ?? 0) }} />
+      <Figures figures={{ Steps: useOuting()?.steps ?? 0 }} />
     </Panel>
   );
 }
