@@ -67,6 +67,19 @@ describe('measuring', () => {
     expect([phone.signals.fix.isHeard(), phone.signals.steps.isHeard()]).toEqual([false, false]);
   });
 
+  test('the live line keeps up with the walker, and is not redrawn for a tick of the timer', async () => {
+    await ada.start();
+    await ada.go(60);
+    for (let glance = 0; glance < 15; glance++) {
+      const before = ada.recorder.drawing();
+      await ada.go(4, { heading: Math.PI / 2 });
+      expect(ada.recorder.drawing()).not.toEqual(before);
+    }
+    const drawn = ada.recorder.drawing();
+    await phone.pass(3000);
+    expect(ada.recorder.drawing()).toBe(drawn);
+  });
+
   test('a clock that is set back takes nothing from the walk', async () => {
     await ada.start();
     await ada.go(100);
@@ -105,13 +118,13 @@ describe('never losing a walk', () => {
     await ada.go(400);
     await ada.recorder.pause();
     await phone.pass();
-    const { unsaved, routePoints } = recording();
-    expect(unsaved).toBe(true);
+    const routePoints = ada.recorder.route().length;
+    expect(recording().unsaved).toBe(true);
     phone.state.storageFull = false;
     await phone.pass(4000);
     expect(recording().unsaved).toBe(false);
     await phone.launch();
-    expect(recording().routePoints).toBe(routePoints);
+    expect(ada.recorder.route()).toHaveLength(routePoints);
   });
 
   test('a walk that cannot be stored at Finish waits for another try', async () => {
@@ -152,10 +165,10 @@ describe('never losing a walk', () => {
     await ada.go(900);
     await ada.recorder.pause();
     await phone.pass();
-    const { routePoints } = recording();
+    const routePoints = ada.recorder.route().length;
     phone.state.disk.set('walks/Ada/underWay/0', '[[51.5,');
     await phone.launch();
-    expect(recording().routePoints).toBe(routePoints - 100);
+    expect(ada.recorder.route()).toHaveLength(routePoints - 100);
   });
 
   test('signing out pauses the walk, which only its walker gets back', async () => {

@@ -43,31 +43,32 @@ export function startSketch(maxPoints: number) {
   // The newest point, while it is too near the last kept one to be kept itself.
   let tip: LinePoint | undefined;
   let spacingM = 1;
-  let drawn: ShapePoint[] | undefined;
 
   function place(given: LinePoint) {
     const point: LinePoint = tip?.startsSegment ? { ...given, startsSegment: true } : given;
     const last = kept.at(-1);
     tip = last && gapBetween(last, point) < spacingM ? point : undefined;
     if (!tip) kept.push(point);
-    drawn = undefined;
   }
   const line = () => (tip ? [...kept, tip] : kept);
 
+  const inMetres = (route: Route) =>
+    route.map(({ startsSegment, ...position }) => ({
+      ...flattened((origin ??= position), position),
+      ...(startsSegment && { startsSegment }),
+    }));
+
   return {
     add(route: Route) {
-      for (const { startsSegment, ...position } of route) {
-        origin ??= position;
-        place({ ...flattened(origin, position), ...(startsSegment && { startsSegment }) });
-      }
+      inMetres(route).forEach(place);
       const crowded = kept.length >= maxPoints ? line() : [];
       while (kept.length >= maxPoints) {
         [kept, tip, spacingM] = [[], undefined, spacingM * 1.3];
         crowded.forEach(place);
       }
     },
-    /** The same array until the route grows. */
-    drawing: () => (drawn ??= fitToUnitSquare(line())),
+    /** `tail` is drawn on the end, without being kept. */
+    drawing: (tail: Route = []): ShapePoint[] => fitToUnitSquare(line().concat(inMetres(tail))),
   };
 }
 

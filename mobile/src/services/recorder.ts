@@ -1,8 +1,7 @@
 import type { Person } from '@amblekin/core/contracts/fields';
 import { SECOND_MS } from '@amblekin/core/rules/days';
 import { inTurn } from '@amblekin/core/rules/inTurn';
-import { startSketch } from '@amblekin/core/rules/routeArt';
-import type { Reading, RoutePoint } from '@amblekin/core/rules/walkDistance';
+import type { Reading } from '@amblekin/core/rules/walkDistance';
 import { v4 as randomId } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -10,6 +9,7 @@ import { PlainProblem } from '../lib/messages';
 import type { WalkUnderWay } from '../offline/storedWalk';
 import { walkJournal } from '../offline/walkJournal';
 import type { AccountParts, Outing } from './accountParts';
+import { startLiveRoute } from './liveRoute';
 import {
   begun,
   paused,
@@ -23,20 +23,18 @@ import {
 
 // With a late tick and the write itself, a kill loses under 5 s.
 const SAVE_EVERY_MS = 3 * SECOND_MS;
-const LIVE_DRAWING_POINTS = 250;
 // A smaller step back is only the clock being corrected.
 const CLOCK_SET_BACK_MS = 5 * SECOND_MS;
 
 interface Recording {
   walk: WalkUnderWay | null;
-  routePoints: number;
   /** The app ended in mid-walk, and the walk has not been resumed since. */
   interrupted: boolean;
   /** The last save failed. Saving goes on being tried. */
   unsaved: boolean;
 }
 
-const IDLE: Recording = { walk: null, routePoints: 0, interrupted: false, unsaved: false };
+const IDLE: Recording = { walk: null, interrupted: false, unsaved: false };
 
 /** Where a walk goes when it ends. */
 interface Destination {
@@ -56,17 +54,15 @@ export async function openRecorder(
   const current = () => state.getState().walk;
   const journal = walkJournal(walkShelf);
   const command = inTurn();
-  let route: RoutePoint[] = [];
-  let sketch = startSketch(LIVE_DRAWING_POINTS);
+  let route = startLiveRoute();
   let sensors: (() => void)[] = [];
   let ticker: ReturnType<typeof setTimeout> | undefined;
   let savedMs = 0;
   let closed = false;
 
   function apply({ walk, route: gained }: Progress) {
-    for (const point of gained) route.push(point);
-    sketch.add(gained);
-    state.setState({ walk, routePoints: route.length });
+    route.add(gained);
+    state.setState({ walk });
     const { durationS: elapsedS, steps } = totalsOf(walk);
     const { id: walkId, isPrivate } = walk;
     const told: Outing = {
@@ -84,7 +80,7 @@ export async function openRecorder(
     const walk = current();
     if (!walk) return;
     savedMs = sensorClock.now();
-    const unsaved = await journal.write(walk, route).then(
+    const unsaved = await journal.write(walk, route.points).then(
       () => false,
       () => true,
     );
@@ -161,7 +157,7 @@ export async function openRecorder(
 
   function end({ id }: WalkUnderWay) {
     stopListening();
-    [route, sketch] = [[], startSketch(LIVE_DRAWING_POINTS)];
+    route = startLiveRoute();
     state.setState(IDLE);
     if (outing.getState()?.walkId === id) outing.setState(null, true);
   }
@@ -192,8 +188,8 @@ export async function openRecorder(
 
   return {
     state,
-    route: () => route,
-    drawing: () => sketch.drawing(),
+    route: () => route.points,
+    drawing: () => route.drawingOf(current()),
     noteCompany: destination.noteCompany,
 
     /** A refused permission narrows the walk, and never stops it. */
@@ -220,7 +216,7 @@ export async function openRecorder(
         await pause();
         const walk = current();
         if (!walk) return null;
-        await handOver({ walk, route }).catch((cause: unknown) => {
+        await handOver({ walk, route: route.points }).catch((cause: unknown) => {
           const message =
             'Your walk couldn’t be saved. Free some space on this iPhone and try again.';
           throw new PlainProblem(message, { cause });

@@ -34,7 +34,7 @@ function picture(label: string, style: ArtStyle, points: ShapePoint[], height = 
 // The same for a link that was withdrawn as for one that never existed.
 const gone = {
   status: 404,
-  title: 'This walk has wandered off',
+  title: 'This walk wandered off',
   body: html`${picture('An empty night sky', 'night', [], ART_SIDE / 2)}
     <p class="centred quiet">
       Its drawing is no longer shared, or the link is incomplete. Ask whoever sent it for another.

@@ -1,4 +1,4 @@
-import { shapePath } from '@amblekin/core/rules/routeArt';
+import { shapePath, type ShapePoint } from '@amblekin/core/rules/routeArt';
 import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -30,18 +30,13 @@ function Emblem({ icon: Icon, words }: { icon: LucideIcon; words?: string }) {
   );
 }
 
-function GrowingLine() {
+function GrowingLine({ points }: { points: ShapePoint[] }) {
   const styles = useStyles();
   const tones = useLook();
-  const { recorder } = useAccount().walks;
-  const { shell } = useDevice();
-  const isFocused = useIsFocused();
-  // Nothing is drawn for a phone in a pocket, or behind another tab.
-  const points = useRecording(() => (isFocused && shell.isInFront() ? recorder.drawing() : null));
-  const [start, here] = [points?.[0], points?.at(-1)];
+  const [start, here] = [points[0], points.at(-1)];
   return (
     <View accessible role="img" aria-label="Your route so far" style={styles.stage}>
-      {points && start && here && (
+      {start && here && (
         <Svg width="100%" height="100%" viewBox="-70 -70 1140 1140" style={StyleSheet.absoluteFill}>
           <G stroke={tones.accent} strokeWidth={20} strokeLinecap="round" strokeLinejoin="round">
             <Path d={shapePath(points, SIDE)} fill="none" />
@@ -71,8 +66,13 @@ function GrowingLine() {
 
 /** The route so far, in all the room that the screen has left. */
 export function LiveRoute() {
-  const [access] = useAccess(useDevice().location);
-  if (useRecording(recording => recording.routePoints > 1)) return <GrowingLine />;
+  const { recorder } = useAccount().walks;
+  const { shell, location } = useDevice();
+  const [access] = useAccess(location);
+  const isFocused = useIsFocused();
+  // Nothing is drawn for a phone in a pocket, or behind another tab.
+  const points = useRecording(() => (isFocused && shell.isInFront() ? recorder.drawing() : null));
+  if (!points || points.length > 1) return <GrowingLine points={points ?? []} />;
   return (
     <Emblem
       icon={Footprints}
