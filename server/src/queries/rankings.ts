@@ -1,60 +1,25 @@
 import type { CheckedRequestOf, ReplyOf } from '@amblekin/core/contracts/endpoint';
 import type { Period } from '@amblekin/core/contracts/fields';
-import type { FriendLive } from '@amblekin/core/contracts/live';
-import type { getBoard, LiveBoard, Standings } from '@amblekin/core/contracts/rankings';
+import type { getBoard, Standings } from '@amblekin/core/contracts/rankings';
 import { refusal } from '@amblekin/core/contracts/refusals';
-import { inBoardOrder, withPeople } from '@amblekin/core/rules/boardOrder';
+import { inBoardOrder } from '@amblekin/core/rules/boardOrder';
 import type { Queryable } from '../database/pool';
 import { markOf, pageOf, type Mark } from './boardCursor';
-import { liveRowsOf } from './presence';
+import { friendPlacingsOf } from './friendPlacings';
 import { publicRowsAfter, publicStandingsOf } from './publicBoards';
 import { friendsAndSelf, privateBoard } from './smallBoards';
-import { idsIn } from './totals';
-import { friendsOf } from './visibility';
-
-const CIRCLES = {
-  name: 'friend-circles',
-  text: `SELECT viewer.id, to_json(ARRAY ${friendsOf('viewer.id')} || viewer.id) AS "userIds"
-         FROM unnest(${idsIn('$1')}) viewer (id)`,
-};
-
-/** For each viewer, the people on their Friends tab, with walks under way counted as they are there. */
-async function circlesOf(db: Queryable, viewerIds: string[], now: Date) {
-  const circles = await db.rows<{ id: string; userIds: string[] }>(CIRCLES, [viewerIds]);
-  const everyone = await liveRowsOf(
-    db,
-    circles.flatMap(circle => circle.userIds),
-    now,
-  );
-  const byId = new Map(everyone.map(person => [person.userId, person]));
-  return new Map(
-    circles.map(({ id, userIds }) => [id, userIds.flatMap(userId => byId.get(userId) ?? [])]),
-  );
-}
-
-function placingAmong(circle: FriendLive[], viewerId: string, period: Period) {
-  const { rows } = withPeople<LiveBoard>(
-    { rows: [], unranked: [], followsLive: true },
-    circle,
-    period,
-  );
-  return { rank: rows.find(row => row.userId === viewerId)?.rank ?? null, of: rows.length };
-}
 
 /** What Today shows each of these people, by their id. */
 export async function standingsOf(db: Queryable, viewerIds: string[], now: Date) {
-  const [circles, viewers] = await Promise.all([
-    circlesOf(db, viewerIds, now),
+  const [amongFriends, viewers] = await Promise.all([
+    friendPlacingsOf(db, viewerIds, now),
     publicStandingsOf(db, viewerIds, now),
   ]);
   return new Map<string, Standings>(
     viewers.map(({ viewerId, standings: inPublic }) => {
       const standing = (period: Period) => ({
         ...inPublic[period],
-        scopes: {
-          friends: placingAmong(circles.get(viewerId) ?? [], viewerId, period),
-          ...inPublic[period].scopes,
-        },
+        scopes: { friends: amongFriends(viewerId, period), ...inPublic[period].scopes },
       });
       return [viewerId, { today: standing('today'), sevenDay: standing('sevenDay') }];
     }),
