@@ -1,5 +1,22 @@
+// How far a walk has gone, and by what route, from GPS fixes and step counts as they arrive.
+// The stages are in ./distance, and docs/distance.md walks through them.
 import { z } from 'zod';
-import { greatCircleM } from './geo';
+import { ageS, LEG_S } from './distance/legs';
+import type { RoutePoint } from './distance/pen';
+import {
+  endProbation,
+  freshScreening,
+  screen,
+  screening,
+  type TimedFix,
+} from './distance/screening';
+import { freshSteadying, steady, steadying } from './distance/steadying';
+import { addSteps, breakOff, closeLeg, freshTally, previewLeg, tally } from './distance/tally';
+
+export type { RoutePoint };
+
+// A recorded track may not say how good its fixes were. This is usual under an open sky.
+const OPEN_SKY_FIX_M = 5;
 
 export interface Reading {
   /** Epoch milliseconds. */
@@ -9,60 +26,89 @@ export interface Reading {
   steps?: number | null;
 }
 
-export interface RoutePoint {
-  lat: number;
-  lon: number;
-  t: number;
-  accuracyM: number;
-  startsSegment?: true;
-}
-
-export interface DistanceMeter {
-  sinceMs: number;
-  metres: number;
-  steps: number;
-  last: { lat: number; lon: number; t: number } | null;
-}
-
-export const distanceMeter: z.ZodType<DistanceMeter> = z.object({
-  sinceMs: z.number(),
-  metres: z.number(),
+const meterState = z.object({
+  /** Start, or the last Resume. Null while paused. */
+  runningSinceMs: z.number().nullable(),
+  /** The highest estimate so far. When the estimate falls, this waits for it to catch up. */
+  shownM: z.number(),
   steps: z.number(),
-  last: z.object({ lat: z.number(), lon: z.number(), t: z.number() }).nullable(),
+  lastStepAtM: z.number(),
+  screening,
+  steadying,
+  tally,
 });
+
+/** Plain JSON, whose size does not grow with the walk. */
+export type DistanceMeter = z.infer<typeof meterState>;
+export const distanceMeter: z.ZodType<DistanceMeter> = meterState;
 
 interface Advance {
   meter: DistanceMeter;
+  /** What to add to the route. */
   points: RoutePoint[];
 }
 
-export function startMeter(startedAtMs: number): DistanceMeter {
-  return { sinceMs: startedAtMs, metres: 0, steps: 0, last: null };
-}
+export const metresWalked = (meter: DistanceMeter) => meter.shownM;
 
-export function addReading(before: DistanceMeter, { t, fix, steps }: Reading): Advance {
-  const meter = { ...before, steps: Math.max(before.steps, steps ?? 0) };
-  if (!meter.last) meter.metres += (meter.steps - before.steps) * 0.72;
-  const accuracyM = fix?.accuracyM ?? 10;
-  if (!fix || t < meter.sinceMs || accuracyM < 0 || accuracyM > 50) return { meter, points: [] };
-  const last = { lat: fix.lat, lon: fix.lon, t };
-  if (!meter.last) {
-    return { meter: { ...meter, last }, points: [{ ...last, accuracyM, startsSegment: true }] };
-  }
-  const moveM = greatCircleM(meter.last, last);
-  if (moveM < 1 || moveM > (t - meter.last.t) / 100) return { meter, points: [] };
+export function startMeter(startedAtMs: number): DistanceMeter {
   return {
-    meter: { ...meter, last, metres: meter.metres + moveM },
-    points: [{ ...last, accuracyM }],
+    runningSinceMs: startedAtMs,
+    shownM: 0,
+    steps: 0,
+    lastStepAtM: 0,
+    screening: freshScreening,
+    steadying: freshSteadying,
+    tally: freshTally(startedAtMs),
   };
 }
 
-export function pauseMeter(meter: DistanceMeter, t: number): Advance {
-  return { meter: { ...meter, sinceMs: t, last: null }, points: [] };
+function withSteps(meter: DistanceMeter, { t, steps }: Reading): DistanceMeter {
+  if (typeof steps !== 'number' || !Number.isFinite(steps) || steps < meter.steps) return meter;
+  return {
+    ...meter,
+    steps,
+    lastStepAtM: steps > meter.steps ? meter.shownM : meter.lastStepAtM,
+    tally: addSteps(meter.tally, steps - meter.steps, t, meter.lastStepAtM),
+  };
 }
 
-export function resumeMeter(meter: DistanceMeter, t: number): DistanceMeter {
-  return { ...meter, sinceMs: t, last: null };
+function withFixes(meter: DistanceMeter, believed: TimedFix[]): DistanceMeter {
+  const { steadying, fixes } = steady(meter.steadying, believed);
+  const leg = { ...meter.tally.leg, fixes: [...meter.tally.leg.fixes, ...fixes] };
+  return { ...meter, steadying, tally: { ...meter.tally, leg } };
 }
 
-export const metresWalked = (meter: DistanceMeter) => meter.metres;
+function advance(meter: DistanceMeter, t: number, count: typeof closeLeg): Advance {
+  const { tally, points, totalM } = count(meter.tally, t);
+  return { meter: { ...meter, tally, shownM: Math.max(meter.shownM, totalM) }, points };
+}
+
+export function addReading(before: DistanceMeter, reading: Reading): Advance {
+  const { t, fix } = reading;
+  if (!Number.isFinite(t)) return { meter: before, points: [] };
+  const stepped = withSteps(before, reading);
+  if (!fix || t < (before.runningSinceMs ?? Infinity)) return advance(stepped, t, previewLeg);
+
+  const next = { lat: fix.lat, lon: fix.lon, t, accuracyM: fix.accuracyM ?? OPEN_SKY_FIX_M };
+  const { screening, fixes, hasLeapt } = screen(stepped.screening, next);
+  if (hasLeapt) {
+    // Steps cover the time since the leap, and a new line begins at the newest fix.
+    const { meter, points } = advance(stepped, t, breakOff);
+    return { meter: withFixes({ ...meter, screening, steadying: freshSteadying }, [next]), points };
+  }
+  const isLegOver = fixes.length > 0 && ageS(stepped.tally.leg, t) >= LEG_S;
+  return advance(withFixes({ ...stepped, screening }, fixes), t, isLegOver ? closeLeg : previewLeg);
+}
+
+/** Settles all that is pending, for Pause and for Finish. Steps reported late still count after it. */
+export function pauseMeter(before: DistanceMeter, t: number): Advance {
+  const settled = withFixes(before, endProbation(before.screening));
+  const stopped = { runningSinceMs: null, screening: freshScreening, steadying: freshSteadying };
+  return advance({ ...settled, ...stopped }, t, breakOff);
+}
+
+/** Pressing Resume says that the walker is on foot, so it also ends a ride. */
+export function resumeMeter(before: DistanceMeter, t: number): DistanceMeter {
+  const { meter } = pauseMeter(before, t);
+  return { ...meter, runningSinceMs: t, tally: { ...meter.tally, aboard: null } };
+}
