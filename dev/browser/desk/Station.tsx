@@ -3,6 +3,7 @@ import type { Handset } from '../handset/controls';
 import { PhoneControls } from './PhoneControls';
 import { PhoneRecords } from './PhoneRecords';
 import { WalkControls } from './WalkControls';
+import { WatchControls } from './WatchControls';
 
 /** One phone and its controls. The app runs in a frame, so that killing it leaves nothing behind. */
 export function Station({ side }: { side: 'left' | 'right' }) {
@@ -30,6 +31,7 @@ export function Station({ side }: { side: 'left' | 'right' }) {
         </button>
         {handset && (
           <>
+            <WatchControls handset={handset} />
             <WalkControls handset={handset} />
             <PhoneControls handset={handset} />
             <PhoneRecords handset={handset} />

@@ -7,6 +7,7 @@ import { stepsChanged } from './health';
 import { legs } from './legs';
 import { disk } from './storage';
 import { bannerTapped, linkOpened, returnToApp } from './system';
+import { watch } from './watch';
 
 /** What can be done to a phone from outside it, by the dev page or by a test. */
 export const controls = {
@@ -14,6 +15,7 @@ export const controls = {
   legs,
   clock,
   disk,
+  watch,
 
   change(settings: Partial<Hardware>) {
     hardware.setState(settings);

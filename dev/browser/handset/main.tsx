@@ -18,6 +18,7 @@ import { locator, pedometer } from './sensors';
 import { sharing } from './sharing';
 import { keychain, storage } from './storage';
 import { addressBook, network, notifier, region, shell } from './system';
+import { watchLink } from './watchLink';
 
 // The bottom sheet asks for this by a newer name than react-native-web has.
 Object.assign(TextInput.State, {
@@ -60,6 +61,7 @@ const App = createApp({
     sharing,
     addressBook,
     notifier,
+    watch: watchLink,
     MapView: OutlineMap,
   },
   push: localPushReceiver(api, hardware.getState().pushToken),

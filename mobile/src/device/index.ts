@@ -8,6 +8,7 @@ import type { Sharing } from './sharing';
 import type { AppleSignIn } from './signIn';
 import type { KeyValueStore, TokenKeychain } from './storage';
 import type { AppShell, DeviceClock, Network, Region } from './system';
+import type { WatchLink } from './watch';
 import type { Workouts } from './workouts';
 
 /** Everything the app asks of the phone. */
@@ -28,5 +29,6 @@ export interface Device {
   sharing: Sharing;
   addressBook: AddressBook;
   notifier: Notifier;
+  watch: WatchLink;
   MapView: JourneyMapView;
 }

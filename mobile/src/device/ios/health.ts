@@ -28,6 +28,7 @@ export const iosHealth = (kit: HealthKitModule, native: Spec): HealthStore => ({
   stepsBetween: (fromMs, toMs) => native.stepsBetween(fromMs, toMs),
   async requestAccess() {
     await ask(kit.initHealthKit, { permissions });
+    native.observeSteps();
   },
   async readDay(date) {
     const day = { date: deviceNoon(date).toISOString() };
@@ -38,9 +39,10 @@ export const iosHealth = (kit: HealthKitModule, native: Spec): HealthStore => ({
     return { steps: steps.value, distanceM: distance.value };
   },
   onWake(work) {
-    const subscription = native.onWake(
-      wakeId => void work().finally(() => native.finishWake(wakeId)),
-    );
+    const subscription = native.onWake(async wakeId => {
+      await Promise.allSettled([work()]);
+      native.finishWake(wakeId);
+    });
     native.startWakes();
     return () => subscription.remove();
   },

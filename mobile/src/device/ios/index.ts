@@ -14,6 +14,7 @@ import NativeHealth from '../../../specs/NativeAmblekinHealth';
 import NativeLocation from '../../../specs/NativeAmblekinLocation';
 import NativePedometer from '../../../specs/NativeAmblekinPedometer';
 import NativeShell from '../../../specs/NativeAmblekinShell';
+import NativeWatch from '../../../specs/NativeAmblekinWatch';
 import type { Device } from '..';
 import { iosAddressBook } from './contacts';
 import { iosHealth, iosWorkouts, type HealthKitModule } from './health';
@@ -26,6 +27,7 @@ import { iosPedometer } from './pedometer';
 import { iosSharing } from './sharing';
 import { iosShell } from './shell';
 import { iosSignIn } from './signIn';
+import { iosWatch } from './watch';
 
 export const serverUrl = NativeShell.serverUrl();
 
@@ -46,5 +48,6 @@ export const iosDevice = (): Device => ({
   sharing: iosSharing(Share, Clipboard),
   addressBook: iosAddressBook(Contacts),
   notifier: iosNotifier(notifee),
+  watch: iosWatch(NativeWatch),
   MapView: iosMap(Maps),
 });

@@ -1,3 +1,4 @@
+import { inTurn } from '@amblekin/core/rules/inTurn';
 import type * as Geolocation from 'react-native-geolocation-service';
 import type { Spec } from '../../../specs/NativeAmblekinLocation';
 import type { Fix, LocationAccess, Locator } from '../location';
@@ -14,18 +15,21 @@ const fixOf = ({ coords, timestamp }: Geolocation.GeoPosition): Fix => ({
   lat: coords.latitude,
   lon: coords.longitude,
   accuracyM: coords.accuracy,
-  t: timestamp,
+  t: Math.round(timestamp),
 });
 
 export function iosLocation(library: Library, native: Spec): Locator {
   const access = () => native.access() as Promise<LocationAccess>;
+  // The library remembers one request at a time, and would never answer an earlier one.
+  const turn = inTurn();
   return {
     access,
-    async requestAccess(purpose) {
-      if ((await access()) === 'unasked') await library.requestAuthorization('whenInUse');
-      if ((await access()) === 'approximate') await native.requestPrecision(purpose);
-      return access();
-    },
+    requestAccess: purpose =>
+      turn(async () => {
+        if ((await access()) === 'unasked') await library.requestAuthorization('whenInUse');
+        if ((await access()) === 'approximate') await native.requestPrecision(purpose);
+        return access();
+      }),
     currentFix: () =>
       new Promise(resolve =>
         library.getCurrentPosition(

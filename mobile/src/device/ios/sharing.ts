@@ -8,12 +8,16 @@ export function iosSharing(share: typeof Share, clipboard: typeof Clipboard): Sh
   async function open(options: ShareOptions) {
     await share.open({ ...options, failOnCancel: false });
   }
+  // The library writes a file of exactly this name, and iOS tells its type by the ending.
+  const openFile = (type: string, base64: string, name: string, ending: string) =>
+    open({
+      url: `data:${type};base64,${base64}`,
+      filename: (name.endsWith(ending) ? name : name + ending).replaceAll('/', '-'),
+    });
   return {
     shareLink: (url, message) => open({ url, message }),
-    sharePicture: (pngBase64, filename) =>
-      open({ url: `data:image/png;base64,${pngBase64}`, filename }),
-    shareJson: (json, filename) =>
-      open({ url: `data:application/json;base64,${encode(json)}`, filename }),
+    sharePicture: (pngBase64, name) => openFile('image/png', pngBase64, name, '.png'),
+    shareJson: (json, name) => openFile('application/json', encode(json), name, '.json'),
     copy: text => clipboard.setString(text),
   };
 }

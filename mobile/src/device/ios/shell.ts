@@ -13,8 +13,8 @@ export const iosShell = (
     return () => subscription.remove();
   },
   onLink(listener) {
-    const subscription = linking.addEventListener('url', ({ url }) => listener(url));
-    void native.takeInitialLink().then(url => url && listener(url));
+    const subscription = native.onLink(listener);
+    native.startLinks();
     return () => subscription.remove();
   },
   async openUrl(url) {
