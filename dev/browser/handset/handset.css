@@ -17,6 +17,11 @@ body,
   scrollbar-width: none;
 }
 
+/* As in React Native, where nothing shrinks unless it is told to. */
+svg {
+  flex-shrink: 0;
+}
+
 dialog {
   width: 250px;
   padding: 20px;

@@ -49,9 +49,9 @@ export function paceLabel(seconds: number, metres: number, units: Units) {
   return `${metres < PACE_MIN_M ? '–' : timerLabel(Math.round((seconds * UNIT_M[units]) / metres))} /${units}`;
 }
 
-export function agoLabel(then: string, nowMs: number) {
+export function agoLabel(then: string, nowMs: number, lately = 'just now') {
   const ms = nowMs - Date.parse(then);
-  if (ms < MINUTE_MS) return 'just now';
+  if (ms < MINUTE_MS) return lately;
   if (ms < HOUR_MS) return `${Math.floor(ms / MINUTE_MS)} min ago`;
   if (ms < DAY_MS) return `${Math.floor(ms / HOUR_MS)} h ago`;
   return `${pluralLabel(Math.floor(ms / DAY_MS), 'day')} ago`;

@@ -12,6 +12,14 @@ export async function expectAccessible(page, name = 'the page') {
   expect.soft(faults, `axe on ${name}`).toEqual([]);
 }
 
+function textPastTheEdge() {
+  const texts = document.querySelectorAll('[dir="auto"]:not([aria-hidden="true"] *), p, li, h1');
+  const isPast = ({ left, right }) => left < -1 || right > innerWidth + 1;
+  return [...texts]
+    .filter(text => isPast(text.getBoundingClientRect()))
+    .map(text => text.textContent);
+}
+
 /**
  * Checks what is on screen with axe. Under `npm run screenshots` it does so in light and dark, and
  * saves both pictures and one at 320 wide.
@@ -31,6 +39,9 @@ export async function look(page, name) {
     await page.waitForTimeout(450);
     await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
     await expectAccessible(page, `${name} (${variant})`);
+    expect
+      .soft(await page.evaluate(textPastTheEdge), `text cut off on ${name} (${variant})`)
+      .toEqual([]);
   }
 }
 

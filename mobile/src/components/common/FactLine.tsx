@@ -22,20 +22,20 @@ export function FactLine({ icon: Icon, label, value, detail, onPress }: FactLine
   const line = (
     <Row accessible={!onPress} style={{ minHeight: 48, paddingVertical: gaps.s }}>
       {Icon && <Icon color={tones.accent} size={20} />}
-      <Words tone={value ? 'quiet' : 'text'} style={{ flexGrow: 1, flexShrink: 1 }}>
-        {label}
-      </Words>
-      {reading !== '' && (
-        <Words kind="count" style={{ maxWidth: '55%', textAlign: 'right' }}>
-          {value}
-          {detail !== undefined && (
-            <Words kind="caption" style={{ fontWeight: '400' }}>
-              {' '}
-              {detail}
-            </Words>
-          )}
-        </Words>
-      )}
+      <Row fill style={{ flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 }}>
+        <Words tone={reading ? 'quiet' : 'text'}>{label}</Words>
+        {reading !== '' && (
+          <Words kind="count">
+            {value}
+            {detail !== undefined && (
+              <Words kind="caption" style={{ fontWeight: '400' }}>
+                {' '}
+                {detail}
+              </Words>
+            )}
+          </Words>
+        )}
+      </Row>
       {onPress && <ChevronRight color={tones.quiet} size={18} />}
     </Row>
   );

@@ -20,7 +20,12 @@ export function Words({ kind = 'body', tone, centred, style, ...rest }: WordsPro
     <Text
       maxFontSizeMultiplier={typeScale[kind].fontSize >= LARGE_TYPE ? 1.4 : undefined}
       {...rest}
-      style={[typeScale[kind], { color }, centred && { textAlign: 'center' }, style]}
+      style={[
+        typeScale[kind],
+        { color, minWidth: 0, maxWidth: '100%' },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
     />
   );
 }

@@ -20,7 +20,8 @@ function PartnerLine({ partner, onCheer }: { partner: Participant; onCheer?: () 
   const notes = [
     timerLabel(partner.elapsedS),
     partner.paused && 'Paused',
-    partner.lastHeardAt && `Out of reach, last heard from ${agoLabel(partner.lastHeardAt, nowMs)}`,
+    partner.lastHeardAt &&
+      `Out of reach, last heard from ${agoLabel(partner.lastHeardAt, nowMs, 'under a minute ago')}`,
   ].filter(Boolean);
   return (
     <PersonLine
