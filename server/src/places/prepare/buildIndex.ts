@@ -3,7 +3,7 @@ import { packTexts } from '../packedTexts';
 import type { Listing } from './geonames';
 import { kdTreeOf } from './neighbours';
 import { countryOutlines, landOutlines, usCountyOutlines } from './outlines';
-import type { RegionOf } from './regions';
+import type { RegionByCode } from './regions';
 import { searchKeys } from './searchKeys';
 import { sortIntoTowns } from './towns';
 
@@ -15,10 +15,10 @@ function positionsIn<Item>(items: Item[]) {
   return (item: Item) => positions.get(item)!;
 }
 
-export function buildIndex(listings: Listing[], regionOf: RegionOf): PlaceIndex {
-  const { townOf, landmarks } = sortIntoTowns(listings, regionOf);
-  const regionOfEach = listings.map(place => regionOf(place.regionCode));
-  const regions = [...new Set(regionOfEach)];
+export function buildIndex(listings: Listing[], regionByCode: RegionByCode): PlaceIndex {
+  const { townOf, landmarks } = sortIntoTowns(listings, regionByCode);
+  const placeRegions = listings.map(place => regionByCode(place.regionCode));
+  const regions = [...new Set(placeRegions)];
   const idOf = positionsIn(listings);
   return {
     regions,
@@ -27,14 +27,14 @@ export function buildIndex(listings: Listing[], regionOf: RegionOf): PlaceIndex 
       lat: new Float32Array(listings.map(place => place.lat)),
       lon: new Float32Array(listings.map(place => place.lon)),
       population: new Uint32Array(listings.map(place => place.population || ASSUMED_POPULATION)),
-      region: new Uint32Array(regionOfEach.map(positionsIn(regions))),
+      region: new Uint32Array(placeRegions.map(positionsIn(regions))),
       town: new Uint32Array(listings.map(townOf).map(idOf)),
       landmark: new Map([...landmarks].map(([place, name]) => [idOf(place), name])),
       kdTree: kdTreeOf(listings).data,
     },
     keys: searchKeys(listings),
-    countries: countryOutlines(listings, regionOf),
-    usCounties: usCountyOutlines(listings, regionOf),
+    countries: countryOutlines(listings, regionByCode),
+    usCounties: usCountyOutlines(listings, regionByCode),
     land: landOutlines(),
   };
 }

@@ -7,5 +7,5 @@ import { readRegions } from './regions';
 const [file] = process.argv.slice(2);
 if (!file) throw new Error('Name the file to write the place index to');
 
-const { isCounty, regionOf } = readRegions();
-writeIndex(file, buildIndex(readListings(isCounty), regionOf));
+const { isCounty, regionByCode } = readRegions();
+writeIndex(file, buildIndex(readListings(isCounty), regionByCode));

@@ -6,7 +6,7 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import { packOutlines } from '../packedOutlines';
 import { dataFile } from './dataFile';
 import type { Listing } from './geonames';
-import type { RegionOf } from './regions';
+import type { RegionByCode } from './regions';
 
 // GeoNames overrules an outline when it files this share of the towns inside under one country.
 const OVERRULING_SHARE = 0.9;
@@ -30,7 +30,7 @@ const isoCodeOf = (outlineId: string) =>
     ({ properties }) => properties.iso1A2 && properties.isoStatus !== 'excRes',
   )?.properties.iso1A2;
 
-export function countryOutlines(largestFirst: Listing[], regionOf: RegionOf) {
+export function countryOutlines(largestFirst: Listing[], regionByCode: RegionByCode) {
   const votes = new Map(borders.features.map(outline => [outline, [] as string[]]));
   for (const { lon, lat, countryCode, population } of largestFirst) {
     if (population < VOTING_POPULATION) break;
@@ -42,17 +42,17 @@ export function countryOutlines(largestFirst: Listing[], regionOf: RegionOf) {
       const share = codes.filter(code => code === codes[0]).length / codes.length;
       const code = share >= OVERRULING_SHARE ? codes[0] : isoCodeOf(outline.properties.id);
       return code
-        ? polygonsOf(outline).map(rings => ({ label: regionOf(`${code}..`), rings }))
+        ? polygonsOf(outline).map(rings => ({ label: regionByCode(`${code}..`), rings }))
         : [];
     }),
   );
 }
 
-export function usCountyOutlines(listings: Listing[], regionOf: RegionOf) {
+export function usCountyOutlines(listings: Listing[], regionByCode: RegionByCode) {
   const stateCodes = new Map(
     listings
       .filter(({ countryCode }) => countryCode === 'US')
-      .map(({ regionCode }) => [regionOf(regionCode).state?.name, regionCode.split('.')[1]]),
+      .map(({ regionCode }) => [regionByCode(regionCode).state?.name, regionCode.split('.')[1]]),
   );
   const states = new Map(
     layerOf(US_ATLAS, 'states').map(({ id, properties }) => [id, stateCodes.get(properties.name)]),
@@ -63,7 +63,7 @@ export function usCountyOutlines(listings: Listing[], regionOf: RegionOf) {
       const id = String(outline.id);
       const state = states.get(id.slice(0, 2));
       if (!state) return [];
-      const label = regionOf(`US.${state}.${id.slice(2)}`);
+      const label = regionByCode(`US.${state}.${id.slice(2)}`);
       return polygonsOf(outline).map(rings => ({ label, rings }));
     }),
   );

@@ -90,7 +90,7 @@ export function readRegions() {
 
   return {
     isCounty: (regionCode: string) => names.has(regionCode),
-    regionOf: onceEach((regionCode): Region => {
+    regionByCode: onceEach((regionCode): Region => {
       const [countryCode = '', stateCode] = regionCode.split('.');
       const first = stateOf(`${countryCode}.${stateCode}`);
       // A town lies in one state, so the districts of a country that is one city serve as counties.
@@ -102,4 +102,4 @@ export function readRegions() {
   };
 }
 
-export type RegionOf = (regionCode: string) => Region;
+export type RegionByCode = (regionCode: string) => Region;

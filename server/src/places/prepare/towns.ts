@@ -3,7 +3,7 @@ import { greatCircleM } from '@amblekin/core/rules/geo';
 import { cityFilling, municipalityOf } from './cityLimits';
 import type { Listing } from './geonames';
 import { neighboursAmong } from './neighbours';
-import type { RegionOf } from './regions';
+import type { RegionByCode } from './regions';
 
 const CITY_MIN_POPULATION = 100_000;
 // Smaller towns seldom have listed neighbourhoods.
@@ -34,7 +34,7 @@ const isEcho = (place: Listing, town: Listing) =>
   Math.abs(place.population / town.population - 1) <= ECHO_POPULATION_GAP;
 
 /** Returns the function that finds the larger town that a place is part of, if there is one. */
-function parentFinder(listings: Listing[], regionOf: RegionOf) {
+function parentFinder(listings: Listing[], regionByCode: RegionByCode) {
   const possible = listings.filter(
     town => town.population >= PARENT_MIN_POPULATION && !isNeighbourhood(town),
   );
@@ -51,10 +51,10 @@ function parentFinder(listings: Listing[], regionOf: RegionOf) {
 
   /** The larger towns in whose reach a place lies, likeliest first. */
   function townsHolding(place: Listing, radii: number) {
-    const { country, state } = regionOf(place.regionCode);
+    const { country, state } = regionByCode(place.regionCode);
     const municipality = municipalityOf(place);
     function mayHold(town: Listing) {
-      const region = regionOf(town.regionCode);
+      const region = regionByCode(town.regionCode);
       return (
         town.population > place.population &&
         region.country === country &&
@@ -81,7 +81,7 @@ function parentFinder(listings: Listing[], regionOf: RegionOf) {
     if (seat && kmBetween(place, seat) <= NEIGHBOURHOOD_RADII * radiusKm(seat)) return seat;
 
     const sharesCounty = (town: Listing) =>
-      agree(regionOf(place.regionCode).county, regionOf(town.regionCode).county);
+      agree(regionByCode(place.regionCode).county, regionByCode(town.regionCode).county);
     if (isNeighbourhood(place)) {
       const towns = townsHolding(place, NEIGHBOURHOOD_RADII);
       return towns.find(sharesCounty) ?? towns[0];
@@ -97,15 +97,15 @@ function parentFinder(listings: Listing[], regionOf: RegionOf) {
  * `townOf` leads from each part of a town to the town. `landmarks` names a neighbour of each town
  * that has a larger namesake in its county, so that no two towns have the same chain of names.
  */
-export function sortIntoTowns(largestFirst: Listing[], regionOf: RegionOf) {
-  const parentOf = parentFinder(largestFirst, regionOf);
+export function sortIntoTowns(largestFirst: Listing[], regionByCode: RegionByCode) {
+  const parentOf = parentFinder(largestFirst, regionByCode);
   const { nearest } = neighboursAmong(largestFirst);
   const parents = new Map<Listing, Listing>();
   const landmarks = new Map<Listing, string>();
   const townsByChain = new Map<string, Listing[]>();
 
   for (const place of largestFirst) {
-    const { state, county } = regionOf(place.regionCode);
+    const { state, county } = regionByCode(place.regionCode);
     const chain = [place.countryCode, state?.name, county?.name, place.name].join('\t');
     const namesakes = townsByChain.get(chain) ?? [];
     const parent =
