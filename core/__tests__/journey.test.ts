@@ -56,7 +56,7 @@ test('no drawn line crosses the date line, and every frame is one that a map acc
     );
     expect(Math.max(0, ...leaps)).toBeLessThanOrEqual(180);
 
-    const frame = frameFor(stops, atM, 358, 180);
+    const frame = frameFor(stops, 358, 180, atM);
     expect(frame.latSpan > 0 && frame.latSpan < 180 && frame.lonSpan <= 360).toBe(true);
     const { x, y } = placeInFrame(frame, pointAt(stops, atM));
     expect(x > 0 && x < 358 && y > 0 && y < 180).toBe(true);
@@ -69,7 +69,7 @@ test('a leg over the date line is drawn and framed the short way', () => {
     [179.5, 180],
     [-180, -179.5],
   ]);
-  const { centre, lonSpan } = frameFor(stops, 0, 358, 180);
+  const { centre, lonSpan } = frameFor(stops, 358, 180);
   expect(Math.abs(centre.lon)).toBeCloseTo(180);
   expect(lonSpan).toBeLessThan(2);
 });

@@ -63,6 +63,7 @@ test('check 9: when Monday passes, the group shows one picture of last week’s 
   await expect
     .poll(async () => JSON.stringify((await phone.hardware()).shared))
     .toContain('week-in-lines-2027-03-08');
+  await phone.tap('Done');
 
   await world.setClock('2027-03-22T09:00:00Z');
   await expect(phone.text('Nobody shared the shape of a recorded walk that week.')).toBeVisible();

@@ -7,9 +7,9 @@ const RADIANS = Math.PI / 180;
 const CURVE_STEP_M = 150_000;
 const MERCATOR_LIMIT_DEGREES = 85;
 // Any wider, and towns would crowd together on a map the size of a phone.
-const WIDEST_VIEW_DEGREES = 90;
+const WIDEST_VIEW_DEGREES = 110;
 const NARROWEST_VIEW_DEGREES = 0.05;
-const MARGIN_PT = 36;
+const MARGIN_PT = 30;
 
 /** The point a share of the way along the great circle between two others. */
 function pointAlong(from: GeoPoint, to: GeoPoint, share: number): GeoPoint {
@@ -94,30 +94,40 @@ export interface MapFrame {
   height: number;
 }
 
-/** What a map of this size shows: the whole journey, or of one too wide for that, the part nearby. */
-export function frameFor(stops: Stop[], atM: number, width: number, height: number): MapFrame {
+function frameAround(points: GeoPoint[], width: number, height: number): MapFrame {
+  const line = flattened(points);
+  const across = rangeOf(line.map(point => point.east));
+  const up = rangeOf(line.map(point => point.north));
+  const degreesPerPt = Math.max(
+    across.span / (width - 2 * MARGIN_PT),
+    up.span / (height - 2 * MARGIN_PT),
+    NARROWEST_VIEW_DEGREES / width,
+  );
+  const [lat, halfUp] = [latitudeAt(up.middle), (degreesPerPt * height) / 2];
+  return {
+    centre: { lat, lon: wrapDegrees(across.middle) },
+    // Measured toward the nearer pole, so that the frame never reaches past it.
+    latSpan: 2 * (latitudeAt(Math.abs(up.middle) + halfUp) - Math.abs(lat)),
+    lonSpan: Math.min(360, degreesPerPt * width),
+    width,
+    height,
+  };
+}
+
+/** What a map of this size shows: the whole journey, or the part around `atM` of one too wide for that. */
+export function frameFor(stops: Stop[], width: number, height: number, atM?: number): MapFrame {
   const lengthM = journeyLengthM(stops);
-  for (let reachM = lengthM; ; reachM *= 0.8) {
-    const line = flattened(
-      pointsBetween(stops, Math.max(0, atM - reachM), Math.min(lengthM, atM + reachM)),
-    );
-    const across = rangeOf(line.map(point => point.east));
-    const up = rangeOf(line.map(point => point.north));
-    const degreesPerPt = Math.max(
-      across.span / (width - 2 * MARGIN_PT),
-      up.span / (height - 2 * MARGIN_PT),
-      NARROWEST_VIEW_DEGREES / width,
-    );
-    if (Math.max(across.span, up.span) > WIDEST_VIEW_DEGREES && reachM > CURVE_STEP_M) continue;
-    const halfUp = (degreesPerPt * height) / 2;
-    return {
-      centre: { lat: latitudeAt(up.middle), lon: wrapDegrees(across.middle) },
-      latSpan: latitudeAt(up.middle + halfUp) - latitudeAt(up.middle - halfUp),
-      lonSpan: Math.min(360, degreesPerPt * width),
-      width,
-      height,
-    };
+  let frame = frameAround(pointsBetween(stops, 0, lengthM), width, height);
+  if (atM === undefined) return frame;
+  for (
+    let reachM = lengthM;
+    frame.lonSpan > WIDEST_VIEW_DEGREES && reachM > CURVE_STEP_M;
+    reachM *= 0.8
+  ) {
+    const near = pointsBetween(stops, Math.max(0, atM - reachM), Math.min(lengthM, atM + reachM));
+    frame = frameAround(near, width, height);
   }
+  return frame;
 }
 
 /** Points from the frame's top left corner. */

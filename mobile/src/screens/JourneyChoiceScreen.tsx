@@ -33,7 +33,7 @@ export function JourneyChoiceScreen({ navigation, route }: ScreenProps<'JourneyC
     >
       {nextFor && (
         <Words kind="supporting" centred>
-          The next journey counts everyone’s walking from tomorrow.
+          The next journey counts from tomorrow.
         </Words>
       )}
       <Loaded query={templates}>

@@ -74,12 +74,12 @@ export function JourneyPlannerScreen({ route }: ScreenProps<'JourneyPlanner'>) {
           A journey holds {JOURNEY_MAX_STOPS} towns. Remove one to add another.
         </Words>
       )}
-      {towns.length > 0 && <PlannedTowns towns={towns} stops={stops} onChange={setTowns} />}
       {problem && (
         <Words role="alert" kind="supporting" tone="danger">
           {problem}
         </Words>
       )}
+      {towns.length > 0 && <PlannedTowns towns={towns} stops={stops} onChange={setTowns} />}
       {towns.length < JOURNEY_MIN_STOPS && (
         <NothingYet
           title={towns.length ? 'And where to?' : 'Where do you set out?'}

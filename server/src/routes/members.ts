@@ -29,7 +29,7 @@ export function memberRoutes(parts: ServerParts) {
         const { isOwner } = await lockAsMember(tx, params.id, userId);
         if (guestId)
           await invitePerson(tx, params.id, { inviterId: userId, isOwner }, guestId, now);
-        return makeInvite({ ...parts, db: { ...db, ...tx } }, userId, params.id, now);
+        return makeInvite({ ...parts, db: tx }, userId, params.id, now);
       });
     }),
 

@@ -25,7 +25,9 @@ export function InvitationPanel({ group, from }: Invitation) {
       <Words kind="caption" tone="text">
         {group.journey.title} · {sizeLabel(group)}
       </Words>
-      <Words kind="caption">{joiningWords(group)}</Words>
+      <Words kind="caption" style={{ paddingBottom: gaps.xs }}>
+        {joiningWords(group)}
+      </Words>
       <ButtonPair>
         <PillButton
           small

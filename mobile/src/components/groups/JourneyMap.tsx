@@ -6,13 +6,7 @@ import { useDevice } from '../../context/ServicesContext';
 import { stylesFor, useLook } from '../../styles/look';
 import { Words } from '../common/Words';
 import { JOURNEY_LINE_PT, PositionDot, TownDot } from './JourneyDots';
-import {
-  LABEL_HEIGHT_PT,
-  LABEL_MAX_WIDTH_PT,
-  LABEL_RISE_PT,
-  townLabels,
-  type TownLabel,
-} from './townLabels';
+import { LABEL_HEIGHT_PT, PIN_SIZE, townLabels, type TownLabel } from './townLabels';
 import { endsLabel } from './wording';
 
 const DOTTED = { width: 3, dashes: [1, 6] };
@@ -60,11 +54,32 @@ const SizedMap = memo(function SizedMap({
   const lengthM = journeyLengthM(stops);
   const atM = Math.min(lengthM, progressM ?? 0);
   const solidM = progressM === undefined ? lengthM : atM;
-  const frame = frameFor(stops, atM, width, height);
+  const frame = frameFor(stops, width, height, progressM === undefined ? undefined : atM);
+  const lines = [
+    ...stretchOf(stops, solidM, lengthM).map((points, index) => ({
+      key: `ahead ${index}`,
+      points,
+      colour: tones.quiet,
+      ...DOTTED,
+    })),
+    ...stretchOf(stops, 0, solidM).map((points, index) => ({
+      key: `behind ${index}`,
+      points,
+      colour: tones.accent,
+      width: JOURNEY_LINE_PT,
+    })),
+  ];
+  const here = { key: 'here', at: pointAt(stops, atM), view: <PositionDot /> };
 
   const { reached, next = reached } = positionOn(stops, atM);
   const ends = [...stops.slice(-1), ...stops.slice(0, 1)];
-  const labels = townLabels(frame, [...new Set([reached, next, ...ends, ...stops])]);
+  const byImportance = [...new Set([reached, next, ...ends, ...stops])];
+  const labels = townLabels(
+    frame,
+    byImportance,
+    lines.map(line => line.points),
+    here.at,
+  );
   const towns = stops.map(stop => ({
     key: `town ${stop.order}`,
     at: stop,
@@ -76,25 +91,11 @@ const SizedMap = memo(function SizedMap({
       />
     ),
   }));
-  const here = { key: 'here', at: pointAt(stops, atM), view: <PositionDot /> };
 
   return (
     <MapView
       frame={frame}
-      lines={[
-        ...stretchOf(stops, solidM, lengthM).map((points, index) => ({
-          key: `ahead ${index}`,
-          points,
-          colour: tones.quiet,
-          ...DOTTED,
-        })),
-        ...stretchOf(stops, 0, solidM).map((points, index) => ({
-          key: `behind ${index}`,
-          points,
-          colour: tones.accent,
-          width: JOURNEY_LINE_PT,
-        })),
-      ]}
+      lines={lines}
       pins={progressM === undefined ? towns : [...towns, here]}
       isDark={tones.isDark}
       movable={movable}
@@ -120,8 +121,7 @@ export function JourneyMap({ height = 180, ...journey }: JourneyMapProps) {
 
 const useStyles = stylesFor(tones => ({
   pin: {
-    width: 2 * LABEL_MAX_WIDTH_PT,
-    height: 2 * LABEL_RISE_PT + LABEL_HEIGHT_PT,
+    ...PIN_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },

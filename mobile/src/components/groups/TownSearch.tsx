@@ -9,7 +9,7 @@ import { Tappable } from '../common/Tappable';
 import { TextField } from '../common/TextField';
 import { Words } from '../common/Words';
 
-const regionOf = ({ county, state, country }: Town) =>
+const whereabouts = ({ county, state, country }: Town) =>
   [county, state, country].filter(Boolean).join(', ');
 
 interface TownSearchProps {
@@ -60,12 +60,12 @@ function Matches({ typed, onPick }: { typed: string; onPick: (town: Town) => voi
             {towns.map(town => (
               <Tappable
                 key={`${town.name} ${town.lat} ${town.lon}`}
-                label={`Add ${town.name}, ${regionOf(town)}`}
+                label={`Add ${town.name}, ${whereabouts(town)}`}
                 onPress={() => onPick(town)}
                 style={{ paddingVertical: gaps.s }}
               >
                 <Words kind="strong">{town.name}</Words>
-                <Words kind="caption">{regionOf(town)}</Words>
+                <Words kind="caption">{whereabouts(town)}</Words>
               </Tappable>
             ))}
           </RowsPanel>

@@ -64,4 +64,4 @@ export const setbackWords = ({ membership: { contributedM } }: Group, units: Uni
 export const joiningWords = ({ isPublic }: { isPublic: boolean }) =>
   isPublic
     ? 'Anyone can join a public group. Its members will see your name, steps and distance.'
-    : 'Only invited people can join. Members will see your steps and distance, and when you are out walking.';
+    : 'Only invited people can join. Members will see your steps and distance, when you are out walking, and any route shapes you share.';
