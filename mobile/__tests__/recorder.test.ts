@@ -39,6 +39,12 @@ describe('measuring', () => {
     expect(await ada.finish()).toMatchObject({ distanceM: 0, thumbnail: null, durationS: 300 });
   });
 
+  test('a dozen seconds of walking already make art', async () => {
+    await ada.start();
+    await ada.go(12);
+    expect((await ada.finish()).thumbnail).not.toBeNull();
+  });
+
   test('a pause adds no time, steps or distance, and reaches the workout', async () => {
     const startMs = Date.now();
     await ada.start();

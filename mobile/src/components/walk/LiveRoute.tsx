@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Watch from 'lucide-react-native/icons/watch';
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useAccount } from '../../context/AccountContext';
@@ -70,8 +71,9 @@ export function LiveRoute() {
   const { shell, location } = useDevice();
   const [access] = useAccess(location);
   const isFocused = useIsFocused();
+  const isInFront = useSyncExternalStore(shell.onFrontChange, shell.isInFront);
   // Nothing is drawn for a phone in a pocket, or behind another tab.
-  const points = useRecording(() => (isFocused && shell.isInFront() ? recorder.drawing() : null));
+  const points = useRecording(() => (isFocused && isInFront ? recorder.drawing() : null));
   if (!points || points.length > 1) return <GrowingLine points={points ?? []} />;
   return (
     <Emblem
