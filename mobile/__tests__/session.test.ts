@@ -33,7 +33,7 @@ test('a 401 signs out with a reason, and the queue waits for the next sign-in', 
     status: 'signedOut',
     problem: expect.stringMatching(/sign in again/),
   });
-  expect(phone.channel.handlers).toBeNull();
+  expect([phone.channel.handlers, phone.state.token]).toEqual([null, null]);
 
   phone.state.healthDays = {};
   phone.api.mend(putSteps);

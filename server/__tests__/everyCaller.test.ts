@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { clientFrame } from '@amblekin/core/contracts/live';
 import { exampleRequests, nameOfRoute } from '../../dev/sample/exampleRequests';
 import { everyEndpoint, everyTable, sendRaw } from '../../test/support/everyRoute';
@@ -133,3 +134,12 @@ test.each(['a stranger', 'a blocked former friend'])(
     expect(JSON.stringify(walk.frames)).not.toContain(outsider.id);
   },
 );
+
+test('the API page lists every route', () => {
+  const page = readFileSync('docs/api.md', 'utf8');
+  expect(
+    everyEndpoint(world)
+      .map(nameOfRoute)
+      .filter(name => !page.includes(`\`${name}\``)),
+  ).toEqual([]);
+});

@@ -5,6 +5,7 @@ import {
 } from '@amblekin/core/contracts/live';
 import { Refusal } from '@amblekin/core/contracts/refusals';
 import { SECOND_MS } from '@amblekin/core/rules/days';
+import { v4 as randomId } from 'uuid';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { Unreachable } from '../lib/api';
@@ -35,6 +36,8 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
   const state = createStore<LiveWalk>(() => ({ participants: [] }));
   let seated = false;
   let hosting = false;
+  // Join asks for a seat before its walk has an id, and one walk must keep to one notice.
+  let earlyWalkId: string | undefined;
   let joining: { sessionId: string; friendId: string; settle: (error?: Error) => void } | undefined;
 
   function sendSteps() {
@@ -53,7 +56,12 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
 
   function sendJoin(sessionId: string) {
     const walk = outing.getState();
-    connection.send({ type: 'join', sessionId, unlisted: walk?.isPrivate, walkId: walk?.walkId });
+    connection.send({
+      type: 'join',
+      sessionId,
+      unlisted: walk?.isPrivate,
+      walkId: earlyWalkId ?? walk?.walkId,
+    });
     sendSteps();
   }
 
@@ -144,7 +152,10 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
     }
   });
   outing.subscribe((walk, before) => {
-    if (!walk) state.setState({ participants: [] });
+    if (!walk) {
+      earlyWalkId = undefined;
+      state.setState({ participants: [] });
+    }
     if (walk?.walkId !== before?.walkId || walk?.paused !== before?.paused) align();
   });
   const ticker = setInterval(align, REPORT_EVERY_MS);
@@ -157,6 +168,7 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
     async join(sessionId: string, friendId: string) {
       if (joining) return;
       if (!connection.state.getState().live) throw new Unreachable();
+      if (!outing.getState()) earlyWalkId = randomId();
       const patience = setTimeout(() => joining?.settle(new Unreachable()), JOIN_WITHIN_MS);
       try {
         await new Promise<void>((resolve, reject) => {

@@ -26,7 +26,9 @@ export function startSession(dependencies: Dependencies, preferences: Preference
   let account: Account | undefined;
 
   function onRefused() {
-    enter({ status: 'signedOut', problem: refusal('signed-out').message });
+    const comfort = account?.outing.getState() ? ' Your walk is safe, and still under way.' : '';
+    enter({ status: 'signedOut', problem: refusal('signed-out').message + comfort });
+    device.keychain.clear().catch(() => {});
   }
 
   async function restore() {
