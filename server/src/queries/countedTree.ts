@@ -26,14 +26,20 @@ export function placingsAt(viewer: string, mark: string, scopes = PUBLIC_SCOPES)
   const peopleIn = (shift: number, nodes: string) => `(
     SELECT coalesce(sum(people), 0) FROM board_counts
     WHERE board = own.board AND period = ${mark}.period AND shift = ${shift} AND ${nodes})`;
-  const isEarlier = (shift: number) => `node < ${mark}.bucket >> ${shift}`;
-  const isEarlierSibling = (shift: number) =>
-    `${isEarlier(shift)} AND node >= (${mark}.bucket >> ${shift + 6}) << 6`;
+  // Each level counts on, or back, from the nearer edge of its parent, which halves the nodes read.
+  const nearerEdge = (node: string) => `((${node} + 32) >> 6)`;
+  const fromNearerEdge = (shift: number, node: string) => {
+    const edge = `(${nearerEdge(node)} << 6)`;
+    const between = `node >= least(${edge}, ${node}) AND node < greatest(${edge}, ${node})`;
+    return `sign(${node} - ${edge})::integer * ${peopleIn(shift, between)}`;
+  };
+  const leaf = `${mark}.bucket`;
+  const branch = nearerEdge(leaf);
 
   return `(
     SELECT own.scope, ${peopleIn(12, 'true')} - own.hidden AS size,
       CASE WHEN ${mark}.bucket IS NOT NULL THEN
-        ${peopleIn(12, isEarlier(12))} + ${peopleIn(6, isEarlierSibling(6))} + ${peopleIn(0, isEarlierSibling(0))}
+        ${peopleIn(12, `node < ${nearerEdge(branch)}`)} + ${fromNearerEdge(6, branch)} + ${fromNearerEdge(0, leaf)}
         + own.ahead_in_bucket - own.hidden_ahead
       END AS ahead
     FROM (
