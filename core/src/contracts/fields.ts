@@ -14,7 +14,10 @@ export type Period = z.infer<typeof period>;
 export const timeZone = z
   .string()
   .max(64)
-  .regex(/^([A-Za-z]+(\/[A-Za-z_-]+){1,2}|Etc\/GMT[+-](\d|1[0-4])|UTC|GMT)$/, 'Unknown time zone');
+  .regex(
+    /^([A-Za-z]+(\/[A-Za-z_-]+){1,2}|Etc\/GMT([+-](\d|1[0-2])|-1[34])|UTC|GMT)$/,
+    'Unknown time zone',
+  );
 
 export const person = z.object({ userId: id, displayName: z.string() });
 export type Person = z.infer<typeof person>;

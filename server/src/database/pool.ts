@@ -54,7 +54,12 @@ export function openDatabase(connectionString: string, log: Logger): Database {
     connectionString,
     types,
     connectionTimeoutMillis: 5_000,
+    // Connections are kept, since each holds the plans of the named queries.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
     statement_timeout: 30_000,
+    // The same limit from this side, for a server that has vanished without closing the connection.
+    query_timeout: 35_000,
     idle_in_transaction_session_timeout: 15_000,
     // Compiling costs more than any of these short queries takes.
     options: '-c jit=off',

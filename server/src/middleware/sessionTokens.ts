@@ -1,5 +1,6 @@
+import { subtle } from 'node:crypto';
 import { DAY_MS } from '@amblekin/core/rules/days';
-import { jwtVerify, SignJWT } from 'jose';
+import { jwtVerify, SignJWT, type CryptoKey } from 'jose';
 import type { Queryable } from '../database/pool';
 import type { ServerParts } from '../parts';
 import { extendSession, insertSession, sessionOwner } from '../queries/sessions';
@@ -12,15 +13,28 @@ export interface Caller {
   signInId: string;
 }
 
-const keyOf = ({ settings }: ServerParts) => Buffer.from(settings.SERVER_SECRET);
+// Importing the key costs as much as checking a token, so it is done once.
+const keys = new Map<string, Promise<CryptoKey>>();
+
+function keyOf({ settings: { SERVER_SECRET: secret } }: ServerParts) {
+  const key =
+    keys.get(secret) ??
+    subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, [
+      'sign',
+      'verify',
+    ]);
+  keys.set(secret, key);
+  return key;
+}
+
 const endFrom = (now: Date) => new Date(now.getTime() + SESSION_MS);
 
-const tokenFor = (parts: ServerParts, signInId: string, now: Date) =>
+const tokenFor = async (parts: ServerParts, signInId: string, now: Date) =>
   new SignJWT()
     .setProtectedHeader({ alg: 'HS256' })
     .setJti(signInId)
     .setExpirationTime(endFrom(now))
-    .sign(keyOf(parts));
+    .sign(await keyOf(parts));
 
 export async function issueSessionToken(
   parts: ServerParts,
@@ -40,7 +54,7 @@ export async function renewSessionToken(parts: ServerParts, signInId: string, no
 /** Whose token this is, if anyone's. A database fault is thrown, so that an outage signs nobody out. */
 export async function callerWith(parts: ServerParts, token: string): Promise<Caller | undefined> {
   const currentDate = parts.clock.now();
-  const verified = await jwtVerify(token, keyOf(parts), {
+  const verified = await jwtVerify(token, await keyOf(parts), {
     algorithms: ['HS256'],
     currentDate,
   }).catch(() => null);
