@@ -18,6 +18,8 @@ const STRAIGHT_SHARE = 0.95;
 const UNBROKEN_SHARE = 0.75;
 // Such a leg still teaches a little, so that a walker who has slowed down for good is followed.
 const BROKEN_LEG_WEIGHT = 0.1;
+// Nobody doubles their rhythm, so more steps than that were taken in time that the leg did not see.
+const MOST_RHYTHM_SHARE = 2;
 // Below this, no walking is unbroken.
 const SLOWEST_UNBROKEN_STEPS_PER_S = 1.1;
 // At this much wobble, GPS and steps measure a straight leg equally well.
@@ -70,8 +72,8 @@ export function learnGait(before: Gait, facts: LegFacts, wobbleMps: number): Gai
 export function steppedLegM(gait: Gait, facts: LegFacts, wobbleMps: number): number {
   const countedM = facts.steps * stepM(gait);
   const rhythm = rhythmShare(gait, facts);
-  const oneMissedSome = facts.hasOutage || isGpsStuck(facts) || rhythm < UNBROKEN_SHARE;
-  if (oneMissedSome) return Math.max(countedM, facts.pathM);
+  const gpsMissedSome = facts.hasOutage || isGpsStuck(facts) || rhythm > MOST_RHYTHM_SHARE;
+  if (gpsMissedSome || rhythm < UNBROKEN_SHARE) return Math.max(countedM, facts.pathM);
 
   // A quicker step is a longer one too.
   const byStepsM = countedM * Math.sqrt(rhythm);

@@ -1,7 +1,7 @@
 // Stage 1: which fixes to believe.
 import { z } from 'zod';
 import { SECOND_MS } from '../days';
-import { greatCircleM } from '../geo';
+import { greatCircleM, movedByM, offsetM } from '../geo';
 
 // Vaguer than this, a fix comes from masts or Wi-Fi and cannot tell one street from the next.
 const VAGUEST_FIX_M = 50;
@@ -24,7 +24,7 @@ export const timedFix = z.object({
 });
 export type TimedFix = z.infer<typeof timedFix>;
 
-const movingFix = timedFix.extend({ speedMps: z.number() });
+const movingFix = timedFix.extend({ eastMps: z.number(), northMps: z.number() });
 type MovingFix = z.infer<typeof movingFix>;
 
 export const screening = z.object({
@@ -52,15 +52,19 @@ function isUsable({ lat, lon, accuracyM }: TimedFix): boolean {
   return isOnEarth && !isBlank && accuracyM >= 0 && accuracyM <= VAGUEST_FIX_M;
 }
 
+/** True within a sprint of where one was, or of where a vehicle holding its course would be. */
 function canReach(from: MovingFix, to: TimedFix): boolean {
-  const travelM = Math.max(SPRINT_MPS, from.speedMps) * secondsBetween(from, to);
-  return greatCircleM(from, to) <= travelM + HONEST_SLIP_M;
+  const seconds = secondsBetween(from, to);
+  const ahead = movedByM(from, from.eastMps * seconds, from.northMps * seconds);
+  return [from, ahead].some(at => greatCircleM(at, to) <= SPRINT_MPS * seconds + HONEST_SLIP_M);
 }
 
-const arriving = (from: TimedFix | undefined, to: TimedFix): MovingFix => ({
-  ...to,
-  speedMps: from ? greatCircleM(from, to) / secondsBetween(from, to) : 0,
-});
+function arriving(from: TimedFix | undefined, to: TimedFix): MovingFix {
+  if (!from) return { ...to, eastMps: 0, northMps: 0 };
+  const { east, north } = offsetM(from, to);
+  const seconds = secondsBetween(from, to);
+  return { ...to, eastMps: east / seconds, northMps: north / seconds };
+}
 
 const withheld = (screening: Screening): Screened => ({ screening, fixes: [], hasLeapt: false });
 

@@ -6,7 +6,7 @@ import { draw, freshPen, lifted, pen, type RoutePoint } from './pen';
 import {
   aboard,
   aboardAfter,
-  hasRealSteps,
+  isPartlyWalked,
   isOnFoot,
   travel,
   travelOf,
@@ -56,7 +56,10 @@ export const freshTally = (startedAtMs: number): Tally => ({
   pen: freshPen,
 });
 
-/** `lastStepAtM` is how long the walk was when the pedometer last had steps to report. */
+/**
+ * Gives new steps to the open leg. A lump too big for it was mostly taken in closed legs, and adds
+ * only what those missed. `lastStepAtM` is how long the walk was when steps last came.
+ */
 export function addSteps(before: Tally, steps: number, t: number, lastStepAtM: number): Tally {
   const { closedM, leg, gait } = before;
   const isLump = steps > LATE_STEPS + ageS(leg, t) * FASTEST_STEPS_PER_S;
@@ -73,7 +76,7 @@ export function addSteps(before: Tally, steps: number, t: number, lastStepAtM: n
 
 function lengthM(before: Tally, facts: LegFacts, kind: Travel, isAboard: boolean): number {
   const countedM = facts.steps * stepM(before.gait);
-  if (isAboard) return facts.hasOutage || hasRealSteps(facts) ? countedM : 0;
+  if (isAboard) return facts.hasOutage || isPartlyWalked(facts, before.travel) ? countedM : 0;
   if (kind === 'stepping') return steppedLegM(before.gait, facts, wobbleMps(before.wobble));
   if (kind === 'gliding') return Math.max(facts.pathM, countedM) + (before.aboard?.metres ?? 0);
   return countedM;

@@ -2,8 +2,10 @@
 import { z } from 'zod';
 import { LEG_S, type LegFacts } from './legs';
 
-// The slowest stroll is about a step a second. A rattling bus fakes far fewer.
-const STEPPING_STEPS_PER_S = 0.5;
+// The slowest stroll. It takes this to end a ride, since pedalling away from a stop fakes nearly as many.
+const STROLL_STEPS_PER_S = 1;
+// Strolling for half of a leg. A rattling bus fakes far fewer.
+const STEPPING_STEPS_PER_S = STROLL_STEPS_PER_S / 2;
 // Fewer than this after a stop is shifting one's feet, not setting off.
 const SETTING_OFF_STEPS = 8;
 /** A sprinter's step. More ground for each step means wheels. */
@@ -32,7 +34,15 @@ export type Travel = z.infer<typeof travel>;
 
 export const isOnFoot = (kind: Travel) => kind === 'stepping' || kind === 'gliding';
 
-export const hasRealSteps = (facts: LegFacts) => facts.stepsPerS >= STEPPING_STEPS_PER_S;
+const hasRealSteps = (facts: LegFacts) => facts.stepsPerS >= STEPPING_STEPS_PER_S;
+
+/**
+ * Whether the steps in a leg that is too fast are real. They are when getting on or off, and in a
+ * first such leg, which may be only the GPS lurching. Otherwise they are pedalling or rattling.
+ */
+export const isPartlyWalked = (facts: LegFacts, before: Travel) =>
+  hasRealSteps(facts) &&
+  (before === 'stepping' || facts.hops.some(hop => hop.metres <= hop.seconds * BRISK_WALK_MPS));
 
 function furthestOnFootM(facts: LegFacts, before: Travel, hasPedometer: boolean): number {
   if (!hasPedometer) return facts.seenS * HARD_RUN_MPS;
@@ -52,9 +62,12 @@ function isMoreThanDrift(facts: LegFacts, before: Travel, hasPedometer: boolean)
 }
 
 export function travelOf(facts: LegFacts, before: Travel, hasPedometer: boolean): Travel {
-  if (facts.pathM - facts.blurM > furthestOnFootM(facts, before, hasPedometer)) return 'riding';
+  const furthestM = furthestOnFootM(facts, before, hasPedometer) + facts.blurM;
+  if (facts.beelineM > furthestM) return 'riding';
   const isUnderWay = before === 'stepping' || facts.steps >= SETTING_OFF_STEPS;
   if (isUnderWay && hasRealSteps(facts)) return 'stepping';
+  // Too fast for feet, yet getting nowhere: the GPS is darting about.
+  if (facts.pathM > furthestM) return 'standing';
   return isMoreThanDrift(facts, before, hasPedometer) ? 'gliding' : 'standing';
 }
 
@@ -66,7 +79,7 @@ type Aboard = z.infer<typeof aboard>;
 export function aboardAfter(before: Aboard, kind: Travel, facts: LegFacts): Aboard {
   const afresh = { seconds: 0, metres: 0 };
   if (kind === 'riding') return afresh;
-  if (!before || kind === 'stepping') return null;
+  if (!before || (kind === 'stepping' && facts.stepsPerS >= STROLL_STEPS_PER_S)) return null;
   const isWalkingPace = facts.speedMps >= STROLL_MPS && facts.speedMps <= BRISK_WALK_MPS;
   if (kind === 'standing' || !isWalkingPace) return afresh;
   const seconds = before.seconds + facts.seconds;
