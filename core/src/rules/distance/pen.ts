@@ -1,7 +1,7 @@
 // Stage 6: which fixes of a leg on foot become the route.
 import { z } from 'zod';
 import { greatCircleM } from '../geo';
-import { secondsBetween, SPRINT_MPS, timedFix } from './screening';
+import { secondsBetween, SPRINT_MPS, timedFix, type TimedFix } from './screening';
 import type { SteadyFix } from './steadying';
 
 // A walk's first points lie close together, so that even a very short one has enough for its art.
@@ -10,11 +10,7 @@ const OPENING_SPACING_M = 0.5;
 // Half a blur apart, points keep a corner sharp and leave no scribble where the walker waits.
 const SPACING_BLURS = 0.5;
 
-export interface RoutePoint {
-  lat: number;
-  lon: number;
-  t: number;
-  accuracyM: number;
+export interface RoutePoint extends TimedFix {
   /** No line leads here from the point before. */
   startsSegment?: true;
 }
