@@ -127,6 +127,8 @@ export function fakeDevice() {
       waitingWalkIds: async owner =>
         [...state.watchInbox].filter(([, walk]) => walk.owner === owner).map(([id]) => id),
       readWalk: async (_owner, id) => state.watchInbox.get(id).json,
+      eraseWalks: async owner =>
+        state.watchInbox.forEach((walk, id) => walk.owner === owner && state.watchInbox.delete(id)),
       removeWalk: async (_owner, id) => void state.watchInbox.delete(id),
     },
     MapView: () => null,

@@ -14,6 +14,8 @@ export interface Outing {
   paused: boolean;
   steps: number;
   elapsedS: number;
+  /** The watch is out of reach, so these are the last figures heard. */
+  silent?: boolean;
 }
 
 /** What each of an account's services is built from. */

@@ -26,12 +26,13 @@ export async function closeAccount(tx: Queryable, settings: Settings, userId: st
     );
 
   await announceToAcquaintances(tx, userId);
+  // Groups are locked before the invites and notices that their writers also touch.
+  await leaveAllGroups(tx, userId, now);
   await endSessions(tx, userId);
   await tx.rows('DELETE FROM friendships WHERE $1 IN (requester_id, addressee_id)', [userId]);
   await tx.rows('DELETE FROM invites WHERE maker_id = $1', [userId]);
   await tx.rows('DELETE FROM notices WHERE user_id = $1', [userId]);
   await removeShapesOf(tx, userId);
-  await leaveAllGroups(tx, userId, now);
   await leaveLiveSession(tx, userId, now);
   await refreshStandings(tx, [userId], now);
 }

@@ -8,7 +8,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { stylesFor } from '../../styles/look';
@@ -25,7 +25,8 @@ export function SheetHost({ children }: { children: ReactNode }) {
   const covered = useOpenSheets() > 0;
   return (
     <BottomSheetModalProvider>
-      <Column fill aria-hidden={covered}>
+      {/* If it could be flattened, each change would remount the native screens. */}
+      <Column fill collapsable={false} aria-hidden={covered}>
         {children}
       </Column>
     </BottomSheetModalProvider>
@@ -68,6 +69,8 @@ export function Sheet({ title, onClose, holdOpen, children }: SheetProps & { hol
 
   useEffect(() => {
     isShown.current = true;
+    // A sheet rises above the keyboard only for a field of its own.
+    Keyboard.dismiss();
     sheet.current?.present();
     useOpenSheets.setState(count => count + 1);
     return () => {
