@@ -5,6 +5,7 @@ export interface Spec extends TurboModule {
   waitingWalkIds(owner: string): Promise<string[]>;
   readWalk(owner: string, walkId: string): Promise<string>;
   removeWalk(owner: string, walkId: string): Promise<void>;
+  eraseWalks(owner: string): Promise<void>;
   /** Nothing is emitted until this says that a listener is in place. */
   startEvents(): void;
   readonly onProgress: CodegenTypes.EventEmitter<string>;

@@ -39,13 +39,15 @@ export const watchProgress = walkLabel.extend({
 });
 export type WatchProgress = z.infer<typeof watchProgress>;
 
-/** From the watch, as a file. The phone works out its route and distance from these readings. */
+/** From the watch, as a file. The phone works out its route from these readings. */
 export const finishedWatchWalk = walkLabel.extend({
   version: z.literal(1),
   startMs: epochMs,
   endMs: epochMs,
   pauses: z.array(z.object({ fromMs: epochMs, toMs: epochMs })),
   steps: count,
+  /** As the watch showed it and Health has it. Zero leaves the measuring to the phone. */
+  distanceM: z.number().nonnegative(),
   healthSaved: z.boolean(),
   fixes: z.array(z.object({ lat: z.number(), lon: z.number(), t: epochMs, accuracyM: z.number() })),
   /** The walk's running total. */

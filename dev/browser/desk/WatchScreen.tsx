@@ -2,7 +2,6 @@ import { deviceDate, SECOND_MS } from '@amblekin/core/rules/days';
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { countLabel, distanceLabel, timerLabel } from '../../../mobile/src/utils/labels';
-import { STEP_M } from '../../sample/days';
 import type { Handset } from '../handset/controls';
 
 const titles = { recording: 'Walking', paused: 'Paused', finished: 'Walk saved' };
@@ -23,8 +22,7 @@ export function WatchScreen({ handset: { watch, clock } }: { handset: Handset })
         <p>{phase === 'recording' && walk.isPrivate ? 'Private walk' : titles[phase]}</p>
         <strong>{timerLabel(elapsedS)}</strong>
         <b>
-          {countLabel(walk.steps)} steps ·{' '}
-          {distanceLabel(walk.steps * STEP_M, account?.units ?? 'km')}
+          {countLabel(walk.steps)} steps · {distanceLabel(walk.distanceM, account?.units ?? 'km')}
         </b>
         <div className="watch-buttons">
           {phase === 'finished' ? (

@@ -49,6 +49,7 @@ function record() {
       ...walk,
       endMs,
       steps,
+      distanceM: steps * STEP_M,
       fixes: [...walk.fixes, ...fixes],
       stepCounts: [...walk.stepCounts, ...counts],
     },
@@ -88,6 +89,7 @@ export const watch = {
         endMs: startMs,
         pauses: [],
         steps: 0,
+        distanceM: 0,
         healthSaved: false,
         fixes: [],
         stepCounts: [],
@@ -116,8 +118,7 @@ export const watch = {
     stopSensing();
     state.setState({ phase: 'finished' });
     report();
-    const { walkId, startMs, endMs, pauses, steps, fixes: route } = walk;
-    const distanceM = steps * STEP_M;
+    const { walkId, startMs, endMs, pauses, distanceM, fixes: route } = walk;
     const receipt = await workouts.save({ walkId, startMs, endMs, pauses, distanceM, route });
     radio.sendWalk({ ...walk, healthSaved: receipt.workoutSaved });
   },

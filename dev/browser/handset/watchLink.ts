@@ -6,6 +6,7 @@ import {
 } from '@amblekin/core/contracts/watch';
 import type { WatchLink } from '../../../mobile/src/device/watch';
 import { keptStore } from './hardware';
+import { legs } from './legs';
 import { signal } from './signal';
 
 interface Radio {
@@ -15,6 +16,7 @@ interface Radio {
   heard: WatchContext;
   outbox: FinishedWatchWalk[];
   inbox: FinishedWatchWalk[];
+  erasedAtMs: Record<string, number>;
 }
 
 const state = keptStore<Radio>('watchLink', {
@@ -23,6 +25,7 @@ const state = keptStore<Radio>('watchLink', {
   heard: { account: null },
   outbox: [],
   inbox: [],
+  erasedAtMs: {},
 });
 const progressed = signal<[string]>();
 const walkArrived = signal();
@@ -39,9 +42,13 @@ function deliver(walk: FinishedWatchWalk) {
 /** In reach, the watch hears the phone, drops what is confirmed and sends what is not there yet. */
 function exchange(change: Partial<Radio>) {
   state.setState(change);
-  const { inReach, said, outbox, inbox } = state.getState();
+  const { inReach, said, outbox, inbox, erasedAtMs } = state.getState();
   if (!inReach) return;
-  const owed = outbox.filter(walk => !said.account?.importedWalkIds.includes(walk.walkId));
+  const owed = outbox.filter(
+    walk =>
+      !said.account?.importedWalkIds.includes(walk.walkId) &&
+      walk.startMs > (erasedAtMs[walk.owner] ?? 0),
+  );
   state.setState({ heard: said, outbox: owed });
   for (const walk of owed)
     if (walk.owner === said.account?.owner && !inbox.some(({ walkId }) => walkId === walk.walkId))
@@ -69,4 +76,12 @@ export const watchLink: WatchLink = {
     Promise.resolve(JSON.stringify(inboxOf(owner).find(walk => walk.walkId === walkId))),
   removeWalk: (_owner, walkId) =>
     Promise.resolve(void state.setState({ inbox: inboxWithout(walkId) })),
+  eraseWalks(owner) {
+    const { inbox, erasedAtMs } = state.getState();
+    exchange({
+      inbox: inbox.filter(walk => walk.owner !== owner),
+      erasedAtMs: { ...erasedAtMs, [owner]: legs.sensorClock.now() },
+    });
+    return Promise.resolve();
+  },
 };

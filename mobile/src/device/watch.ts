@@ -10,4 +10,6 @@ export interface WatchLink {
   waitingWalkIds(owner: string): Promise<string[]>;
   readWalk(owner: string, walkId: string): Promise<string>;
   removeWalk(owner: string, walkId: string): Promise<void>;
+  /** Every walk begun so far: waiting here, on its way, or still on the watch. */
+  eraseWalks(owner: string): Promise<void>;
 }

@@ -68,6 +68,8 @@ export async function startWatchRelay(parts: AccountParts, { walks, ownSteps, pr
   void catchUp();
 
   return {
+    eraseWalks: () => device.watch.eraseWalks(owner),
+
     /** Clears the watch. Walks that it has not delivered wait for this person to sign in again. */
     close() {
       closed = true;

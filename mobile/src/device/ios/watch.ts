@@ -14,5 +14,6 @@ export function iosWatch(native: Spec): WatchLink {
     waitingWalkIds: owner => native.waitingWalkIds(owner),
     readWalk: (owner, walkId) => native.readWalk(owner, walkId),
     removeWalk: (owner, walkId) => native.removeWalk(owner, walkId),
+    eraseWalks: owner => native.eraseWalks(owner),
   };
 }
