@@ -8,6 +8,8 @@ const subjects = matchesIn(filesUnder('mobile/specs').join(), /NativeAmblekin(\w
 const output = mkdtempSync(join(tmpdir(), 'amblekin-codegen-'));
 const generated = name => read(filesUnder(output).find(path => path.endsWith(`/${name}`)));
 
+const NOT_FOR_JAVASCRIPT = ['(void)initialize', '(void)invalidate', '(void)resetTimeZone'];
+
 const methodsIn = code =>
   matchesIn(code, /^- (\([^;{]+)/gm).map(text => text.replace(/\s+/g, ' ').trim());
 /** `readWalk:owner walkId:walkId` is `readWalk:walkId:`. */
@@ -44,7 +46,7 @@ describe.each(subjects)('the %s module', subject => {
   });
 
   test('has each generated method and event in its shim', () => {
-    const inShim = methodsIn(read(shimPath)).filter(method => method !== '(void)invalidate');
+    const inShim = methodsIn(read(shimPath)).filter(method => !NOT_FOR_JAVASCRIPT.includes(method));
     expect(inShim.sort()).toEqual(specMethods().sort());
 
     const base = new RegExp(`@interface Native${name}SpecBase [^]+?@end`).exec(
