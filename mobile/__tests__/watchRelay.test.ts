@@ -82,16 +82,20 @@ describe('a walk under way on the watch', () => {
     expect(outing()).toBeNull();
   });
 
-  test('is dropped after a minute of silence, and taken up again when heard', async () => {
+  test('is silent after a minute, taken up again when heard, and dropped after ten', async () => {
     await report();
     await phone.pass(MINUTE_MS - SECOND_MS);
     await report();
     await phone.pass(MINUTE_MS - SECOND_MS);
-    expect(outing()).not.toBeNull();
+    expect(outing().silent).toBeUndefined();
+    await phone.pass(SECOND_MS);
+    expect(outing()).toMatchObject({ walkId, silent: true });
+    await report({ steps: 900 });
+    expect([outing().steps, outing().silent]).toEqual([900, undefined]);
+    await phone.pass(10 * MINUTE_MS - SECOND_MS);
+    expect(outing()).toMatchObject({ steps: 900, silent: true });
     await phone.pass(SECOND_MS);
     expect(outing()).toBeNull();
-    await report({ steps: 900 });
-    expect(outing().steps).toBe(900);
   });
 
   test('ends when its file arrives, if the last message was lost', async () => {

@@ -6,6 +6,8 @@ import type { AccountParts } from './accountParts';
 
 // The watch reports every 5 s. After this long it is out of reach, or its battery is flat.
 const SILENT_AFTER_MS = MINUTE_MS;
+// Silence is not Finish: until this long, a private walk uploads nothing and a shared one keeps its seat.
+const GIVEN_UP_AFTER_MS = 10 * MINUTE_MS;
 
 /** Makes a walk on the watch the account's walk under way, for as long as it is heard of. */
 export function followWatchWalk(
@@ -13,7 +15,7 @@ export function followWatchWalk(
   owner: string,
   importedIds: StoreApi<string[]>,
 ) {
-  let silence: ReturnType<typeof setTimeout> | undefined;
+  let silences: ReturnType<typeof setTimeout>[] = [];
   let finishedId: string | undefined;
 
   const isOver = (walkId: string) =>
@@ -35,13 +37,18 @@ export function followWatchWalk(
 
     const paused = state === 'paused';
     outing.setState({ walkId, on: 'watch', isPrivate, paused, steps, elapsedS }, true);
-    clearTimeout(silence);
-    silence = setTimeout(() => dropIf(id => id === walkId), SILENT_AFTER_MS);
+    silences.forEach(clearTimeout);
+    silences = [
+      setTimeout(() => {
+        if (outing.getState()?.walkId === walkId) outing.setState({ silent: true });
+      }, SILENT_AFTER_MS),
+      setTimeout(() => dropIf(id => id === walkId), GIVEN_UP_AFTER_MS),
+    ];
   }
 
   const stops = [device.watch.onProgress(onProgress), importedIds.subscribe(() => dropIf(isOver))];
   return () => {
     stops.forEach(stop => stop());
-    clearTimeout(silence);
+    silences.forEach(clearTimeout);
   };
 }
