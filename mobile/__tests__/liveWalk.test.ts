@@ -63,7 +63,7 @@ test('after a drop the last values stay and it rejoins; if the session has ended
   expect(joined()).toEqual([FIRST, FIRST, SECOND]);
 });
 
-test('a walk finished offline gives up its seat on reconnecting, even after a kill', async () => {
+test('a walk finished offline says leave, even after a kill, until the server confirms it', async () => {
   await connect();
   await start();
   await seat(FIRST, 'Ada');
@@ -72,7 +72,11 @@ test('a walk finished offline gives up its seat on reconnecting, even after a ki
   await phone.launch();
   expect(sent('leave')).toEqual([]);
   await connect();
-  expect(sent('leave')).toHaveLength(1);
+  await connect();
+  expect(sent('leave')).toHaveLength(2);
+  await hear({ type: 'left' });
+  await phone.pass(20_000);
+  expect(sent('leave')).toHaveLength(2);
 });
 
 test('a refused Join starts no walk', async () => {
@@ -91,7 +95,7 @@ test('Join starts a walk, which goes on as the same walk after leaving the other
   await seat(BENS, 'Ben', 'Ada');
   await joining;
   phone.account.liveWalk.leaveOthers();
-  await phone.pass();
+  await hear({ type: 'left' });
   expect([joined(), sent('leave').length]).toEqual([[BENS, FIRST], 1]);
   expect(new Set(sent('join').map(frame => frame.walkId)).size).toBe(1);
   expect(phone.account.outing.getState()).toMatchObject({ paused: false });

@@ -99,3 +99,42 @@ test('a notice is shown once, even when the server never hears that it was', asy
   expect(phone.api.sentTo(getNotices)).toHaveLength(4);
   expect(phone.state.banners.map(banner => banner.title)).toEqual([notice.title]);
 });
+
+test('a deletion whose reply is lost is completed when the session turns out to be gone', async () => {
+  await phone.signIn();
+  phone.state.disk.set('walks/Ada/kept', '{}');
+  phone.api.fail(deleteMe);
+  await phone.services.session.deleteAccount({ eraseWalks: true }).catch(() => {});
+  phone.api.offline = true;
+  await phone.launch();
+  phone.channel.handlers.onSignedOut();
+  await phone.pass();
+  expect([...phone.state.disk.keys()]).toEqual([]);
+});
+
+test('a deletion that never arrived erases nothing at a later 401', async () => {
+  await phone.signIn();
+  phone.state.disk.set('walks/Ada/kept', '{}');
+  phone.api.fail(deleteMe);
+  await phone.services.session.deleteAccount({ eraseWalks: true }).catch(() => {});
+  await phone.fire('network', true);
+  phone.channel.handlers.onSignedOut();
+  await phone.pass();
+  expect([phone.status(), phone.state.disk.has('walks/Ada/kept')]).toEqual(['signedOut', true]);
+});
+
+test('after a 401 in mid-walk, the walk can be finished without signing in', async () => {
+  await phone.signIn();
+  await phone.account.walks.recorder.start({ isPrivate: false });
+  phone.channel.handlers.onSignedOut();
+  await phone.pass(60_000);
+  expect(phone.services.session.state.getState()).toMatchObject({
+    status: 'signedOut',
+    isRecording: true,
+  });
+  await phone.services.session.finishWalk();
+  await phone.signIn();
+  expect(await phone.account.walks.exportAll()).toMatchObject([
+    { state: 'finished', durationS: 60 },
+  ]);
+});

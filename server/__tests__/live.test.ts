@@ -26,9 +26,11 @@ async function walkTogether(instance = other) {
   return [adas, bens];
 }
 
+let lastTotal = 1000;
+
 /** Frames keep their order, so once an upload is heard of, whatever came before it has been too. */
 async function caughtUp(socket, person) {
-  const total = 1000 + socket.frames.length;
+  const total = ++lastTotal;
   await person.upload(total);
   await socket.next('friendLive', frame => frame.userId === person.id && frame.steps >= total);
 }
@@ -225,4 +227,45 @@ test('a bad token, or a frame before hello, closes with 4401; an oversize frame 
   expect(await closeCodeAfter({ type: 'hello', token: 'nonsense' })).toBe(4401);
   expect(await closeCodeAfter({ type: 'leave' })).toBe(4401);
   expect(await closeCodeAfter({ type: 'hello', token: 'x'.repeat(5000) })).toBe(1009);
+});
+
+test('a dropped walker is not carried along to where their partner went', async () => {
+  const [adas, bens] = await walkTogether(world);
+  await world.advance(5 * MINUTE_MS);
+  steps(adas, 50, 300);
+  await endsOn(adas, [{ steps: 50 }, {}]);
+  await world.advance(6 * MINUTE_MS);
+  await adas.join((await cy.startWalk()).sessionId);
+  bens.send({ type: 'join', sessionId: adas.sessionId });
+  expect((await bens.next('refused')).error).toBe('walk-unavailable');
+});
+
+test('someone who left by choice and is no longer a friend cannot walk back in', async () => {
+  const [adas, bens] = await walkTogether();
+  bens.send({ type: 'leave' });
+  await bens.next('left');
+  await ada.delete(`/friends/${ben.id}`);
+  bens.send({ type: 'join', sessionId: adas.sessionId });
+  expect((await bens.next('refused')).error).toBe('walk-unavailable');
+});
+
+test('a private walk does not inherit the listed seat of an earlier one', async () => {
+  const [bens, adas] = [await ben.startWalk(), await ada.socket()];
+  await adas.join(bens.sessionId, { walkId: crypto.randomUUID() });
+  await adas.join(bens.sessionId, { walkId: crypto.randomUUID(), unlisted: true });
+  expect((await cy.get('/live-sessions')).body.walkers).toEqual([]);
+});
+
+test('without a total from the client, a walk over midnight starts the new day afresh', async () => {
+  await world.setClock('2027-03-10T23:58:00Z');
+  await ada.upload(9000);
+  const adas = await ada.startWalk();
+  steps(adas, 700, 400);
+  await adas.next('friendLive', frame => frame.steps === 9700);
+  await world.advance(3 * MINUTE_MS);
+  steps(adas, 1000, 580);
+  expect(await adas.next('friendLive', frame => frame.walk?.steps === 1000)).toMatchObject({
+    steps: 300,
+    date: '2027-03-11',
+  });
 });

@@ -92,3 +92,15 @@ test('a failing gateway fails no request, and the app still collects the notice'
   expect(push.register).toHaveBeenCalledWith({ userId: ben.id, device: 'phone-1' });
   expect(await kindsFor(ben)).toEqual(['friendRequest']);
 });
+
+test('a waiting notice follows its switch, and a new request on another day gives a new one', async () => {
+  const [ada, ben] = await world.people('Ada', 'Ben');
+  await ada.befriend(ben);
+  await world.db.rows('UPDATE notices SET shown = true');
+  await ben.delete(`/friends/${ada.id}`);
+  await world.setClock('2027-03-17T12:00:00Z');
+  await ada.post('/friends/requests', { userId: ben.id });
+  expect(await kindsFor(ben)).toEqual(['friendRequest']);
+  await ben.patch('/me', { mutedNotices: ['friendRequest'] });
+  expect(await kindsFor(ben)).toEqual([]);
+});

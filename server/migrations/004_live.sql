@@ -25,8 +25,9 @@ CREATE TABLE live_participants (
   -- The walk's counts when its walker was last alone. Null until the first frame.
   alone_steps integer,
   alone_s integer,
-  stored_at_join integer NOT NULL DEFAULT 0,
-  today_date date,
+  -- Today's total less the walk's steps, for a client that does not send that total.
+  day_base integer NOT NULL,
+  today_date date NOT NULL,
   today_steps integer NOT NULL DEFAULT 0,
   joined_at timestamptz NOT NULL,
   counted_at timestamptz NOT NULL,

@@ -23,3 +23,13 @@ CREATE TABLE feedback (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON feedback (user_id);
+
+-- Has everyone who may have this person on a screen reload it. The payload is a ServerEvent.
+CREATE PROCEDURE announce_to_acquaintances(person_id uuid) LANGUAGE sql AS $$
+  SELECT pg_notify('amblekin', json_build_object('kind', 'changed', 'ids', ARRAY[id])::text) FROM (
+    SELECT unnest(ARRAY[requester_id, addressee_id]) AS id FROM friendships
+      WHERE person_id IN (requester_id, addressee_id)
+    UNION SELECT other.user_id FROM memberships own JOIN memberships other USING (group_id)
+      WHERE own.user_id = person_id
+  ) acquaintances
+$$;

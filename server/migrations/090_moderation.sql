@@ -42,6 +42,7 @@ CREATE PROCEDURE moderation.reset_name(person_id uuid)
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   UPDATE users SET display_name = DEFAULT WHERE id = person_id RETURNING id INTO STRICT person_id;
+  CALL announce_to_acquaintances(person_id);
 END $$;
 
 CREATE PROCEDURE moderation.remove_group(doomed_id uuid)
@@ -56,6 +57,7 @@ BEGIN
   UPDATE users SET suspended_at = now() WHERE id = person_id RETURNING id INTO STRICT person_id;
   DELETE FROM sessions WHERE user_id = person_id;
   PERFORM pg_notify('amblekin', json_build_object('kind', 'signedOut', 'ids', ARRAY[person_id])::text);
+  CALL announce_to_acquaintances(person_id);
   PERFORM refresh_standings(ARRAY[person_id], now());
 END $$;
 

@@ -72,6 +72,7 @@ export type FriendLive = z.infer<typeof friendLive>;
 export const serverFrame = z.discriminatedUnion('type', [
   frame('ready', {}),
   frame('pong', {}),
+  frame('left', {}),
   frame('participants', { sessionId: id, participants: z.array(participant) }),
   friendLive,
   frame('cheered', person.shape),

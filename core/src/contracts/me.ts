@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { id, instant, nothing, timeZone } from './fields';
+import { id, instant, localDate, nothing, timeZone } from './fields';
 import { noticeKind } from './notices';
 import { nameText } from './text';
 
@@ -65,4 +65,11 @@ export const exportMe = endpoint({
     user,
     records: z.record(z.string(), z.array(z.unknown())),
   }),
+});
+
+/** For a new phone, whose Health lacks days that an earlier one uploaded. */
+export const getStoredWeek = endpoint({
+  method: 'get',
+  path: '/me/steps',
+  reply: z.object({ days: z.array(z.object({ date: localDate, steps: z.int() })) }),
 });

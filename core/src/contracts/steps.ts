@@ -6,14 +6,14 @@ import { standings } from './rankings';
 // Far past any real day, yet a month of them still fits a 32-bit sum.
 const dayCount = z.int().min(0).max(10_000_000);
 
-export const dayTotal = z.object({
+const dayTotal = z.object({
   date: localDate,
   steps: dayCount,
   distanceM: dayCount.optional(),
 });
 export type DayTotal = z.infer<typeof dayTotal>;
 
-export const stepUpload = z.object({ timeZone, readAt: instant, days: z.array(dayTotal).max(100) });
+const stepUpload = z.object({ timeZone, readAt: instant, days: z.array(dayTotal).max(100) });
 export type StepUpload = z.infer<typeof stepUpload>;
 
 export const putSteps = endpoint({

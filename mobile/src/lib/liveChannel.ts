@@ -1,6 +1,6 @@
 import type { ClientFrame, ServerFrame } from '@amblekin/core/contracts/live';
 
-export interface ChannelHandlers {
+interface ChannelHandlers {
   token: () => Promise<string>;
   /** Each connection begins with a `ready` frame. */
   onFrame: (frame: ServerFrame) => void;

@@ -23,7 +23,7 @@ function BySession() {
         />
       );
     case 'signedOut':
-      return <SignInScreen problem={session.problem} />;
+      return <SignInScreen problem={session.problem} isRecording={session.isRecording} />;
     case 'signedIn':
       return (
         <AccountContext value={session.account}>

@@ -9,7 +9,13 @@ import { useAction } from '../hooks/useAction';
 import { useLook } from '../styles/look';
 import { gaps } from '../styles/tokens';
 
-export function SignInScreen({ problem }: { problem?: string }) {
+export function SignInScreen({
+  problem,
+  isRecording,
+}: {
+  problem?: string;
+  isRecording?: boolean;
+}) {
   const { device, session } = useServices();
   const { isDark } = useLook();
   const { run, busy } = useAction(session.signIn);
@@ -39,6 +45,14 @@ export function SignInScreen({ problem }: { problem?: string }) {
           </>
         )}
         <device.apple.Button onDark={isDark} onPress={() => run()} />
+        {isRecording && (
+          <>
+            <Words tone="quiet" centred>
+              Your walk is still being recorded.
+            </Words>
+            <PillButton kind="outline" label="Finish and save it" onPress={session.finishWalk} />
+          </>
+        )}
       </Column>
       <Column>
         <Words kind="caption" centred>

@@ -8,6 +8,7 @@ import { shelfOf } from '../offline/shelf';
 import type { AccountParts, Outing } from './accountParts';
 import { keepBoardsLive } from './boardUpdates';
 import { createConnection } from './connection';
+import { openDeletion } from './deletion';
 import type { Dependencies } from './dependencies';
 import { startLiveWalk } from './liveWalk';
 import { startNotices } from './notices';
@@ -63,6 +64,7 @@ export async function openAccount(
     liveWalk,
     watchRelay,
     feedbackDraft,
+    deletion: await openDeletion(parts),
     async close() {
       liveWalk.close();
       notices.close();

@@ -14,7 +14,7 @@ export function startArrivals({ shell, notifier, storage }: Device) {
     .getItem(KEY)
     .then(saved => state.setState(({ path }) => ({ path: path ?? saved })), ignore);
   shell.onLink(url => {
-    const code = inviteCodeIn(url);
+    const code = url.includes(invitePath('')) && inviteCodeIn(url);
     if (!code) return;
     storage.setItem(KEY, invitePath(code)).catch(ignore);
     state.setState({ path: invitePath(code) });

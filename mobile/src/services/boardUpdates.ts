@@ -19,6 +19,10 @@ const entryOf = (
     ? [...board.rows, ...board.unranked].find(row => row.userId === userId)
     : undefined;
 
+// Reloading a board asks for each of its pages again, so a long one waits for a pull.
+const isScrolledFar = (query: Query) =>
+  ((query.state.data as { pages?: unknown[] } | undefined)?.pages?.length ?? 0) > 4;
+
 function patchWalkers(
   { walkers }: ReplyOf<typeof getWalkers>,
   { userId, displayName, sessionId, walk }: FriendLive,
@@ -32,7 +36,7 @@ function patchWalkers(
 export function keepBoardsLive({ connection, device, queries, userId }: AccountParts) {
   const cache = queries.getQueryCache();
   // News that overtakes a reply is applied again once the reply is in.
-  const overtaking = new WeakMap<Query, Map<string, FriendLive>>();
+  const overtaking = new Map<Query, Map<string, FriendLive>>();
   const outdated = new Set<Query>();
   let reloadTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -65,14 +69,17 @@ export function keepBoardsLive({ connection, device, queries, userId }: AccountP
       if (hasMovedGroup) reloadSoon(query);
     } else if (path === getWalkers.path && news.userId !== userId) {
       patch(query, patchWalkers(data as ReplyOf<typeof getWalkers>, news));
-    } else if (path === getStandings.path) {
+    } else if (path === getStandings.path || (path === getBoard.path && !isScrolledFar(query))) {
       // A walk reports every few seconds, which is more often than ranks need asking for.
       if (!news.walk || query.isStale()) reloadSoon(query);
     }
   }
 
   connection.onFrame(frame => {
-    if (frame.type === 'changed') void queries.invalidateQueries();
+    if (frame.type === 'changed') {
+      overtaking.clear();
+      void queries.invalidateQueries();
+    }
     if (frame.type !== 'friendLive') return;
     for (const query of cache.getAll()) {
       apply(query, frame);
@@ -92,8 +99,7 @@ export function keepBoardsLive({ connection, device, queries, userId }: AccountP
   connection.onOccasion(occasion => {
     if (occasion === 'opened' || occasion === 'reconnected') return queries.invalidateQueries();
     // Nothing announces a friend's midnight, or a stranger passing.
-    const predicate = (query: Query) =>
-      query.meta?.saved === true && query.queryKey[0] !== getBoard.path;
+    const predicate = (query: Query) => query.meta?.saved === true && !isScrolledFar(query);
     return (
       occasion === 'minute' && device.shell.isInFront() && queries.invalidateQueries({ predicate })
     );

@@ -116,6 +116,7 @@ export function createConnection(
     backend,
     open,
     close,
+    isOpen: () => line !== undefined,
     send: (frame: ClientFrame) => line?.channel?.send(frame),
     onFrame: (listener: (frame: ServerFrame) => void) => void frameListeners.push(listener),
     /** A chore that fails is simply run again on the next occasion. */

@@ -9,7 +9,6 @@ import { v4 as randomId } from 'uuid';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { Unreachable } from '../lib/api';
-import { toastNews } from '../lib/toast';
 import { openSavedState } from '../offline/savedState';
 import type { AccountParts } from './accountParts';
 import type { OwnSteps } from './ownSteps';
@@ -43,7 +42,7 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
   function sendSteps() {
     const walk = outing.getState();
     const { date, today } = ownSteps.state.getState();
-    if (!walk) return;
+    if (!walk || walk.silent) return;
     connection.send({
       type: 'steps',
       steps: walk.steps,
@@ -69,6 +68,7 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
     seated = false;
     seat.setState(null, true);
     state.setState({ participants: [] });
+    align();
   }
 
   function mayHost() {
@@ -93,16 +93,18 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
     sendJoin(session.id);
   }
 
+  function owesLeave() {
+    const held = seat.getState();
+    return held && !joining && held.walkId !== outing.getState()?.walkId;
+  }
+
   /** Brings the server in line with the walk. Safe to call at any time. */
   function align() {
     if (!connection.state.getState().live || joining) return;
+    // Sent until the server confirms it, since a socket can die without a sign.
+    if (owesLeave()) return connection.send({ type: 'leave' });
     const held = seat.getState();
-    if (held && held.walkId === outing.getState()?.walkId)
-      return seated ? sendSteps() : sendJoin(held.sessionId);
-    if (held) {
-      connection.send({ type: 'leave' });
-      vacate();
-    }
+    if (held) return seated ? sendSteps() : sendJoin(held.sessionId);
     if (mayHost() && !hosting) void host();
   }
 
@@ -120,8 +122,7 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
       seat.setState({ sessionId, walkId }, true);
       joining?.settle();
     }
-    const held = seat.getState();
-    if (held?.sessionId !== sessionId || (held.walkId !== walkId && !joining)) return;
+    if (seat.getState()?.sessionId !== sessionId || owesLeave()) return;
     seated = true;
     state.setState({ participants });
     const partners = participants
@@ -136,16 +137,13 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
     if (error !== 'walk-unavailable' && error !== 'walk-full') return;
     // Dropped after a long silence: try the same session again, and then a new one.
     if (!sessionId) seated = false;
-    else if (sessionId === seat.getState()?.sessionId) {
-      vacate();
-      align();
-    }
+    else if (sessionId === seat.getState()?.sessionId) vacate();
   }
 
   connection.onFrame(frame => {
     if (frame.type === 'participants') onParticipants(frame);
     else if (frame.type === 'refused') onRefused(frame);
-    else if (frame.type === 'cheered') toastNews(`${frame.displayName} is cheering you on`);
+    else if (frame.type === 'left' && owesLeave()) vacate();
     else if (frame.type === 'ready') {
       seated = false;
       align();
@@ -179,10 +177,7 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
         seat.setState(held => held && { ...held, walkId: outing.getState()?.walkId ?? '' }, true);
       } catch (error) {
         // An unanswered join may still go through, and must not leave a seat behind.
-        if (error instanceof Unreachable) {
-          connection.send({ type: 'leave' });
-          seated = false;
-        }
+        if (error instanceof Unreachable) seat.setState({ sessionId, walkId: '' }, true);
         throw error;
       } finally {
         clearTimeout(patience);

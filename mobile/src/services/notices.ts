@@ -15,7 +15,7 @@ const REMEMBERED = 200;
 
 /** Collects notices by push, over the socket and on each wake, and shows each once. */
 export async function startNotices(
-  { device, shelf, backend, connection }: AccountParts,
+  { device, shelf, backend, connection, profile }: AccountParts,
   push?: PushReceiver,
 ) {
   const shown = await openSavedState(
@@ -28,7 +28,7 @@ export async function startNotices(
 
   const showOnce = ({ kind, ...banner }: Notice) =>
     turn(async () => {
-      if (shown.getState().ids.includes(banner.id)) return;
+      if (!connection.isOpen() || shown.getState().ids.includes(banner.id)) return;
       const inApp = device.shell.isInFront();
       // In the app, the socket has already shown a cheer.
       if (!inApp || kind !== 'cheer') {
@@ -47,7 +47,11 @@ export async function startNotices(
     await backend.call(markNoticesShown, { body: { ids: notices.map(notice => notice.id) } });
   }
 
-  connection.onFrame(frame => void (frame.type === 'noticesWaiting' && collect().catch(() => {})));
+  connection.onFrame(frame => {
+    if (frame.type === 'noticesWaiting') collect().catch(() => {});
+    if (frame.type === 'cheered' && !profile.state.getState().mutedNotices.includes('cheer'))
+      toastNews(`${frame.displayName} is cheering you on`);
+  });
   connection.onOccasion(occasion => occasion !== 'minute' && collect());
   connection.onOccasion(async occasion => {
     if (push && occasion === 'reconnected')

@@ -1,3 +1,4 @@
+import { getStoredWeek } from '@amblekin/core/contracts/me';
 import type { DayTotal } from '@amblekin/core/contracts/steps';
 import { datesEnding, deviceDate } from '@amblekin/core/rules/days';
 import { z } from 'zod';
@@ -8,13 +9,17 @@ import type { AccountParts } from './accountParts';
 
 const memory = z.object({
   /** iOS hides a read denial, so the nearest sign of one is a week with no steps. */
-  access: z.enum(['unknown', 'unasked', 'noSteps', 'hasSteps']),
+  access: z.enum(['unknown', 'unreadable', 'unasked', 'noSteps', 'hasSteps']),
   stepsByDate: z.record(z.string(), z.number()),
+  /** What the server holds, which stands for a past day with no samples here. */
+  uploadedByDate: z.record(z.string(), z.number()),
   /** The day's total, and the walk's own count, at Start or at midnight. */
   mark: z
     .object({ walkId: z.string(), date: z.string(), total: z.number(), walkSteps: z.number() })
     .nullable(),
 });
+
+const byDate = (days: DayTotal[]) => Object.fromEntries(days.map(day => [day.date, day.steps]));
 
 export interface OwnWeek {
   access: z.infer<typeof memory>['access'];
@@ -26,20 +31,22 @@ export interface OwnWeek {
 }
 
 /** This person's own steps: the health store's totals, raised by the walk under way. */
-export async function openOwnSteps({ device, shelf, outing }: AccountParts) {
+export async function openOwnSteps({ device, shelf, outing, connection, backend }: AccountParts) {
   const saved = await openSavedState(shelf, 'ownSteps', memory, {
     access: 'unknown',
     stepsByDate: {},
+    uploadedByDate: {},
     mark: null,
   });
   const today = () => deviceDate(device.clock.now());
   const turn = inTurn();
 
   function week(): OwnWeek {
-    const { access, stepsByDate, mark } = saved.getState();
+    const { access, stepsByDate, uploadedByDate, mark } = saved.getState();
     const walk = outing.getState();
     const days = datesEnding(today(), 7).map(date => {
-      const stored = stepsByDate[date] ?? null;
+      const inHealth = stepsByDate[date] ?? null;
+      const stored = inHealth || date === today() ? inHealth : (uploadedByDate[date] ?? inHealth);
       const isLive = walk && mark?.walkId === walk.walkId && mark.date === date;
       return {
         date,
@@ -79,7 +86,7 @@ export async function openOwnSteps({ device, shelf, outing }: AccountParts) {
       if (days.length) {
         const known = {
           ...saved.getState().stepsByDate,
-          ...Object.fromEntries(days.map(day => [day.date, day.steps])),
+          ...byDate(days),
         };
         const thisWeek = Object.entries(known).filter(([date]) => dates.slice(-7).includes(date));
         saved.setState({
@@ -87,6 +94,7 @@ export async function openOwnSteps({ device, shelf, outing }: AccountParts) {
           access: thisWeek.some(([, steps]) => steps) ? 'hasSteps' : 'noSteps',
         });
       }
+      if (saved.getState().access === 'unknown') saved.setState({ access: 'unreadable' });
       publish();
       return days;
     });
@@ -119,6 +127,14 @@ export async function openOwnSteps({ device, shelf, outing }: AccountParts) {
         );
     }
     publish();
+  });
+
+  let hasAskedServer = false;
+  connection.onOccasion(async () => {
+    if (hasAskedServer) return;
+    const { days } = await backend.call(getStoredWeek, {});
+    hasAskedServer = true;
+    saved.setState({ uploadedByDate: byDate(days) });
   });
 
   return { state, read };

@@ -24,8 +24,8 @@ export async function startStepReporter(parts: AccountParts, ownSteps: OwnSteps)
   const last = await openSavedState(
     shelf,
     'stepReports',
-    z.object({ readMs: z.number(), sentMs: z.number() }),
-    { readMs: 0, sentMs: 0 },
+    z.object({ readMs: z.number(), sentMs: z.number(), walkedPrivatelyMs: z.number() }),
+    { readMs: 0, sentMs: 0, walkedPrivatelyMs: 0 },
   );
   const turn = inTurn();
   let triedMs = 0;
@@ -58,9 +58,16 @@ export async function startStepReporter(parts: AccountParts, ownSteps: OwnSteps)
   const sinceLastMs = () =>
     Math.abs(device.clock.now() - Math.max(last.getState().readMs, last.getState().sentMs));
 
+  /** A private walk that was paused and forgotten must not stop uploads for good. */
+  function isHeldBack() {
+    const walk = outing.getState();
+    return walk?.isPrivate && (!walk.paused || privateWalkAgeMs() < HOUR_MS);
+  }
+  const privateWalkAgeMs = () => device.clock.now() - last.getState().walkedPrivatelyMs;
+
   function isDue(wanted: boolean) {
     const walk = outing.getState();
-    if (walk?.isPrivate) return false;
+    if (isHeldBack()) return false;
     if (!profile.state.getState().liveStepTiming) return sinceLastMs() >= HOUR_MS;
     return walk ? sinceLastMs() >= MINUTE_MS : wanted || sinceLastMs() >= HOUR_MS;
   }
@@ -68,7 +75,9 @@ export async function startStepReporter(parts: AccountParts, ownSteps: OwnSteps)
   async function readAndQueue(wanted: boolean) {
     const nowMs = device.clock.now();
     const due = isDue(wanted);
-    const silentDays = Math.ceil((nowMs - (last.getState().readMs || nowMs)) / DAY_MS) + 1;
+    // A fresh install cannot know when the last upload was, only that the account is no older.
+    const lastMs = last.getState().readMs || Date.parse(profile.state.getState().createdAt);
+    const silentDays = Math.ceil((nowMs - lastMs) / DAY_MS) + 1;
     const days = await ownSteps.read(due ? Math.min(ACTIVE_DAYS, Math.max(7, silentDays)) : 7);
     // Before onboarding ends, nobody has been told that steps are public.
     const mayUpload =
@@ -86,11 +95,14 @@ export async function startStepReporter(parts: AccountParts, ownSteps: OwnSteps)
     triedMs = device.clock.now();
     // If the queue cannot be saved it still sends from memory, and Health keeps the totals.
     await turn(() => readAndQueue(wanted)).catch(() => {});
-    if (!outing.getState()?.isPrivate) await queue.flush();
+    if (!isHeldBack()) await queue.flush();
   }
 
   connection.onOccasion(occasion => report(occasion === 'opened' || occasion === 'woken'));
   outing.subscribe((walk, before) => {
+    const isMovingPrivately = [walk, before].some(one => one?.isPrivate && !one.paused);
+    if (isMovingPrivately && privateWalkAgeMs() >= MINUTE_MS)
+      last.setState({ walkedPrivatelyMs: device.clock.now() });
     const hasEnded = before && !walk;
     if (hasEnded || (device.clock.now() - triedMs >= MINUTE_MS / 6 && isDue(false)))
       void report(true);
@@ -111,8 +123,8 @@ export async function startStepReporter(parts: AccountParts, ownSteps: OwnSteps)
     askForAccess,
     /** iOS shows its prompt once. After that, access is changed in the Health app. */
     mendAccess: () =>
-      ownSteps.state.getState().access === 'unasked'
-        ? askForAccess()
-        : device.shell.openUrl(HEALTH_APP_URL),
+      ownSteps.state.getState().access === 'noSteps'
+        ? device.shell.openUrl(HEALTH_APP_URL)
+        : askForAccess(),
   };
 }

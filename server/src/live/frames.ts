@@ -29,7 +29,7 @@ export function walkFrameHandler({ db, clock }: ServerParts) {
   return async (userId: string, frame: WalkFrame) => {
     switch (frame.type) {
       case 'join': {
-        if (await keepSeat(db, userId, frame.sessionId, clock.now())) return;
+        if (await keepSeat(db, userId, frame, clock.now())) return;
         const arrival = await reseat(tx => joinLiveSession(tx, userId, frame, clock.now()));
         return arrival && db.transaction(tx => noticeArrival(tx, userId, arrival, clock.now()));
       }

@@ -38,7 +38,9 @@ export function serveLine(
       return sendFrame(socket, { type: 'ready' });
     }
     if (!caller) throw refusal('signed-out');
-    return frame.type === 'ping' ? sendFrame(socket, { type: 'pong' }) : act(caller.userId, frame);
+    if (frame.type === 'ping') return sendFrame(socket, { type: 'pong' });
+    await act(caller.userId, frame);
+    if (frame.type === 'leave') sendFrame(socket, { type: 'left' });
   }
 
   async function receive(text: string) {

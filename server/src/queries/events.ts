@@ -27,3 +27,7 @@ export async function announce(tx: Queryable, kind: ServerEvent['kind'], ids: st
     ]);
   }
 }
+
+export async function announceToAcquaintances(tx: Queryable, userId: string) {
+  await tx.rows('CALL announce_to_acquaintances($1)', [userId]);
+}

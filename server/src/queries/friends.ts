@@ -27,13 +27,10 @@ export async function sendRequest(tx: Queryable, userId: string, otherId: string
     [userId, otherId, now],
   );
   if (!request) throw refusal('not-allowed');
+  // Cancelling and asking again notifies once a day at most.
+  const onceKey = `${userId} ${now.toISOString().slice(0, 10)}`;
   if (!request.accepted)
-    await raiseNotice(
-      tx,
-      [otherId],
-      { kind: 'friendRequest', onceKey: userId, actorId: userId },
-      now,
-    );
+    await raiseNotice(tx, [otherId], { kind: 'friendRequest', onceKey, actorId: userId }, now);
   await announce(tx, 'changed', [userId, otherId]);
   return { id: request.id, status: request.accepted ? 'accepted' : 'pending' } as const;
 }

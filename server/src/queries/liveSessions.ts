@@ -1,10 +1,19 @@
+import type { ClientFrame } from '@amblekin/core/contracts/live';
 import { refusal } from '@amblekin/core/contracts/refusals';
 import { LIVE_MAX_WALKERS } from '@amblekin/core/rules/limits';
 import type { Queryable } from '../database/pool';
 import { localDateOf } from './calendar';
 import { announce } from './events';
 import { raiseNotice } from './notices';
-import { audienceOf, isListed, isSeated, maySee, showsWalk, watchedBy } from './visibility';
+import {
+  audienceOf,
+  isListed,
+  isSeated,
+  LONGEST_SILENCE,
+  maySee,
+  showsWalk,
+  watchedBy,
+} from './visibility';
 
 export const insertLiveSession = (db: Queryable, hostId: string, now: Date) =>
   db.one<{ id: string }>(
@@ -33,7 +42,7 @@ async function unseat(
   if (!left.length) return;
   const sessionIds = left.map(seat => seat.sessionId);
   await tx.rows(
-    `UPDATE live_sessions s SET status = 'ended', moved_to = $2 WHERE id = ANY ($1)
+    `UPDATE live_sessions s SET status = 'ended', moved_to = $2 WHERE id = ANY ($1) AND id IS DISTINCT FROM $2
      AND NOT EXISTS (SELECT FROM live_participants WHERE session_id = s.id AND left_at IS NULL)`,
     [sessionIds, movedTo],
   );
@@ -55,27 +64,35 @@ export async function dropSilentWalkers(tx: Queryable, now: Date) {
   await unseat(tx, `NOT ${isSeated('p', '$1')}`, [now]);
   await tx.rows(
     `UPDATE live_sessions s SET status = 'ended'
-     WHERE status = 'active' AND started_at < $1::timestamptz - interval '10 minutes'
+     WHERE status = 'active' AND started_at < $1::timestamptz - ${LONGEST_SILENCE}
      AND NOT EXISTS (SELECT FROM live_participants WHERE session_id = s.id AND left_at IS NULL)`,
     [now],
   );
 }
 
+type JoinRequest = Omit<Extract<ClientFrame, { type: 'join' }>, 'type'>;
+
+// This same walk has its seat, or lost it only by falling silent.
+const HAS_NOT_LEFT = `EXISTS (
+  SELECT FROM live_participants WHERE session_id = s.id AND user_id = $1 AND walk_id = coalesce($4, s.id)
+  AND (left_at IS NULL OR left_at >= heard_at + ${LONGEST_SILENCE}))`;
+
 /** The session to join, if this person is welcome there. One that is hidden looks like one that ended. */
-async function welcomingSession(tx: Queryable, userId: string, askedId: string, now: Date) {
+async function welcomingSession(tx: Queryable, userId: string, asked: JoinRequest, now: Date) {
   const session = await tx.maybe<{ id: string; others: number }>(
     `SELECT s.id, count(p.user_id) FILTER (WHERE p.user_id <> $1) AS others
      FROM live_sessions asked
-     JOIN live_sessions s ON s.id = coalesce(asked.moved_to, asked.id) AND s.status = 'active'
+     LEFT JOIN live_participants crossed
+       ON crossed.session_id = asked.moved_to AND crossed.user_id = $1 AND crossed.left_at IS NULL
+     JOIN live_sessions s ON s.id = coalesce(crossed.session_id, asked.id) AND s.status = 'active'
      LEFT JOIN live_participants p ON p.session_id = s.id AND p.left_at IS NULL
      LEFT JOIN users u ON u.id = p.user_id
      WHERE asked.id = $2
      GROUP BY s.id
      HAVING (s.host_id = $1 AND count(p.user_id) = 0)
        OR bool_or(${isListed('p', 'u', '$3')} AND u.id IN ${watchedBy('$1')})
-       OR (bool_or(p.user_id IS NOT NULL AND ${maySee('$1', 'u')})
-           AND EXISTS (SELECT FROM live_participants WHERE session_id = s.id AND user_id = $1))`,
-    [userId, askedId, now],
+       OR (bool_or(p.user_id IS NOT NULL AND ${maySee('$1', 'u')}) AND ${HAS_NOT_LEFT})`,
+    [userId, asked.sessionId, now, asked.walkId],
   );
   if (!session) throw refusal('walk-unavailable');
   if (session.others >= LIVE_MAX_WALKERS) throw refusal('walk-full');
@@ -83,10 +100,12 @@ async function welcomingSession(tx: Queryable, userId: string, askedId: string, 
 }
 
 /** True if this person already has that seat, as after a reconnection. It needs no lock. */
-export async function keepSeat(db: Queryable, userId: string, sessionId: string, now: Date) {
+export async function keepSeat(db: Queryable, userId: string, asked: JoinRequest, now: Date) {
+  const { sessionId, walkId = sessionId, unlisted = false } = asked;
   const seat = await db.maybe(
-    'UPDATE live_participants SET heard_at = $3 WHERE user_id = $1 AND session_id = $2 AND left_at IS NULL RETURNING 1',
-    [userId, sessionId, now],
+    `UPDATE live_participants SET heard_at = $3
+     WHERE user_id = $1 AND session_id = $2 AND walk_id = $4 AND unlisted = $5 AND left_at IS NULL RETURNING 1`,
+    [userId, sessionId, now, walkId, unlisted],
   );
   if (seat) await announce(db, 'walks', [sessionId]);
   return Boolean(seat);
@@ -95,21 +114,22 @@ export async function keepSeat(db: Queryable, userId: string, sessionId: string,
 export async function joinLiveSession(
   tx: Queryable,
   userId: string,
-  asked: { sessionId: string; unlisted?: boolean; walkId?: string },
+  asked: JoinRequest,
   now: Date,
 ) {
   await lockSeating(tx);
-  const sessionId = await welcomingSession(tx, userId, asked.sessionId, now);
-  if (await keepSeat(tx, userId, sessionId, now)) return undefined;
+  const sessionId = await welcomingSession(tx, userId, asked, now);
+  if (await keepSeat(tx, userId, { ...asked, sessionId }, now)) return undefined;
   await unseat(tx, 'user_id = $2', [now, userId], sessionId);
   const walkId = asked.walkId ?? sessionId;
   const seat = await tx.one<{ listed: boolean }>(
-    `INSERT INTO live_participants AS p (session_id, user_id, walk_id, unlisted, stored_at_join, joined_at, counted_at, heard_at)
-     SELECT $1, u.id, $5, $3, coalesce(s.steps, 0), $4, $4, $4 FROM users u
+    `INSERT INTO live_participants AS p (session_id, user_id, walk_id, unlisted, day_base, today_date, joined_at, counted_at, heard_at)
+     SELECT $1, u.id, $5, $3, coalesce(s.steps, 0), ${localDateOf('u', '$4')}, $4, $4, $4 FROM users u
      LEFT JOIN step_snapshots s ON s.user_id = u.id AND s.date = ${localDateOf('u', '$4')}
      WHERE u.id = $2
      ON CONFLICT (session_id, user_id) DO UPDATE SET
-       left_at = NULL, heard_at = $4, walk_id = $5, unlisted = $3, stored_at_join = excluded.stored_at_join,
+       left_at = NULL, heard_at = $4, walk_id = $5, unlisted = $3, 
+       day_base = excluded.day_base, today_date = excluded.today_date,
        steps = 0, elapsed_s = 0, paused = false, today_steps = 0, alone_steps = NULL, alone_s = NULL
      RETURNING ${SHOWN_TO_AUDIENCE} AS listed`,
     [sessionId, userId, asked.unlisted ?? false, now, walkId],

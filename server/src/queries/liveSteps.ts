@@ -8,7 +8,9 @@ export type StepsReport = Extract<ClientFrame, { type: 'steps' }> & { userId: st
 
 const HAS_COMPANY = `EXISTS (SELECT FROM live_participants other
   WHERE other.session_id = p.session_id AND other.user_id <> p.user_id AND other.left_at IS NULL)`;
-const TODAY_STEPS = `coalesce(report."todaySteps", p.stored_at_join + report.steps)`;
+const DATE = `coalesce(report.date, ${localDateOf('u', '$2')})`;
+const DAY_BASE = `CASE WHEN p.today_date = ${DATE} THEN p.day_base ELSE -p.steps END`;
+const TODAY_STEPS = `coalesce(report."todaySteps", ${DAY_BASE} + report.steps)`;
 
 const STORE_REPORTS = {
   name: 'store-live-steps',
@@ -16,7 +18,7 @@ const STORE_REPORTS = {
            steps = report.steps, elapsed_s = report."elapsedS", paused = coalesce(report.paused, false),
            alone_steps = least(CASE WHEN ${HAS_COMPANY} THEN p.alone_steps END, report.steps),
            alone_s = least(CASE WHEN ${HAS_COMPANY} THEN p.alone_s END, report."elapsedS"),
-           today_date = coalesce(report.date, ${localDateOf('u', '$2')}),
+           today_date = ${DATE}, day_base = ${DAY_BASE},
            today_steps = ${TODAY_STEPS},
            counted_at = CASE WHEN p.today_steps = ${TODAY_STEPS} THEN p.counted_at ELSE $2 END,
            heard_at = $2

@@ -60,7 +60,9 @@ const stillTrue = (which: string) => `
   SELECT n.id, n.user_id AS "userId", n.kind, n.detail, actor.id AS "actorId", actor.display_name AS actor,
          g.id AS "groupId", g.name AS "group"
   FROM notices n LEFT JOIN users actor ON actor.id = n.actor_id LEFT JOIN groups g ON g.id = n.group_id
-  WHERE ${which} AND (actor.id IS NULL OR ${maySee('n.user_id', 'actor')}) AND CASE
+  WHERE ${which}
+  AND NOT EXISTS (SELECT FROM users WHERE id = n.user_id AND n.kind = ANY (muted_notices))
+  AND (actor.id IS NULL OR ${maySee('n.user_id', 'actor')}) AND CASE
     WHEN n.kind = 'friendWalking' THEN
       actor.id IN ${watchedBy('n.user_id')} AND EXISTS (${seatOf('actor.id')} AND ${isListed('p', 'actor', '$1')}
         AND n.once_key = concat_ws(' ', actor.id, p.walk_id))

@@ -29,3 +29,9 @@ const lists = Object.entries(subjects).map(
 
 export const recordsOf = (db: Queryable, userId: string) =>
   db.one<Record<string, unknown[]>>(`SELECT ${lists.join()}`, [userId]);
+
+export const lastDaysOf = (db: Queryable, userId: string) =>
+  db.rows<{ date: string; steps: number }>(
+    'SELECT date, steps FROM step_snapshots WHERE user_id = $1 ORDER BY date DESC LIMIT 7',
+    [userId],
+  );

@@ -1,7 +1,6 @@
 import type { FriendLive } from '@amblekin/core/contracts/live';
 import { PLAUSIBLE_DAY_STEPS } from '@amblekin/core/rules/limits';
 import type { Queryable } from '../database/pool';
-import { announce } from './events';
 import { totalsOf, type Totals } from './totals';
 import { audienceOf, isListed } from './visibility';
 
@@ -11,7 +10,7 @@ interface Seat {
   steps: number;
   elapsedS: number;
   paused: boolean;
-  todayDate: string | null;
+  todayDate: string;
   todaySteps: number;
   countedAt: string;
 }
@@ -66,17 +65,3 @@ const AUDIENCES = {
 /** For each person, who is told when their row changes, themselves included. */
 export const audiencesOf = (db: Queryable, userIds: string[]) =>
   db.rows<{ id: string; audience: string[] }>(AUDIENCES, [userIds]);
-
-/** Has everyone who may have this person on a screen reload it. */
-export async function announceToAcquaintances(tx: Queryable, userId: string) {
-  const people = await tx.rows<{ id: string }>(
-    `SELECT unnest(ARRAY[requester_id, addressee_id]) AS id FROM friendships WHERE $1 IN (requester_id, addressee_id)
-     UNION SELECT other.user_id FROM memberships own JOIN memberships other USING (group_id) WHERE own.user_id = $1`,
-    [userId],
-  );
-  await announce(
-    tx,
-    'changed',
-    people.map(person => person.id),
-  );
-}

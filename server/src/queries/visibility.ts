@@ -35,9 +35,11 @@ export const audienceOf = (walkerId: string) => circleOf(walkerId, 'walker', 'vi
 /** The reverse: the ids of those whose walks this person may see. */
 export const watchedBy = (viewerId: string) => circleOf(viewerId, 'viewer', 'walker');
 
-/** For a row of `live_participants`: still in the session, and heard from in the last 10 minutes. */
+export const LONGEST_SILENCE = `interval '10 minutes'`;
+
+/** For a row of `live_participants`: still in the session, and heard from lately. */
 export const isSeated = (seat: string, now: string) =>
-  `(${seat}.left_at IS NULL AND ${seat}.heard_at > ${now}::timestamptz - interval '10 minutes')`;
+  `(${seat}.left_at IS NULL AND ${seat}.heard_at > ${now}::timestamptz - ${LONGEST_SILENCE})`;
 
 /** Whether a seat shows to its walker's audience. Otherwise only partners know of it. */
 export const showsWalk = (seat: string, user: string) =>

@@ -1,9 +1,8 @@
-import { deleteMe, exportMe, getMe, patchMe } from '@amblekin/core/contracts/me';
+import { deleteMe, exportMe, getMe, getStoredWeek, patchMe } from '@amblekin/core/contracts/me';
 import type { ServerParts } from '../parts';
 import { closeAccount } from '../queries/deletion';
-import { announce } from '../queries/events';
-import { recordsOf } from '../queries/ownRecords';
-import { announceToAcquaintances } from '../queries/presence';
+import { announce, announceToAcquaintances } from '../queries/events';
+import { lastDaysOf, recordsOf } from '../queries/ownRecords';
 import { removeShapesOf } from '../queries/shapes';
 import { refreshStandings } from '../queries/standings';
 import { changeProfile, userById } from '../queries/users';
@@ -23,6 +22,8 @@ export const meRoutes = ({ db, settings }: ServerParts) => [
       return { user };
     }),
   ),
+
+  route(getStoredWeek, async ({ userId }) => ({ days: await lastDaysOf(db, userId) })),
 
   route(exportMe, async ({ userId, now }) => ({
     exportedAt: now.toISOString(),

@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 const DOUBLE_TAP_MS = 400;
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-export async function expectAccessible(page, name = 'the page') {
+async function expectAccessible(page, name = 'the page') {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG).analyze();
   const faults = violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),

@@ -1,9 +1,8 @@
 import type { Person } from '@amblekin/core/contracts/fields';
-import { blockPerson } from '@amblekin/core/contracts/safety';
 import { useState, type ReactNode } from 'react';
 import { PersonSheetContext } from '../../context/PersonSheetContext';
 import { useFriendActions, useRelation } from '../../hooks/friends';
-import { useChange } from '../../hooks/useChange';
+import { useBlock } from '../../hooks/safety';
 import { toastNews } from '../../lib/toast';
 import { ButtonPair, PillButton } from '../common/Buttons';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -16,7 +15,7 @@ function PersonSheet({ person, onClose }: { person: Person; onClose: () => void 
   const [step, setStep] = useState<'menu' | 'report' | 'block' | 'remove'>('menu');
   const relation = useRelation(userId);
   const { remove } = useFriendActions();
-  const change = useChange();
+  const block = useBlock();
 
   switch (step) {
     case 'report':
@@ -29,9 +28,7 @@ function PersonSheet({ person, onClose }: { person: Person; onClose: () => void 
           confirmLabel="Block"
           onClose={onClose}
           message="You won’t see each other on boards or walks, any friendship ends, and neither can invite the other. They won’t be told."
-          onConfirm={() =>
-            change(blockPerson, { params: { userId } }).then(() => toastNews(`${name} is blocked`))
-          }
+          onConfirm={() => block(userId).then(() => toastNews(`${name} is blocked`))}
         />
       );
     case 'remove':

@@ -18,7 +18,7 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       message="You disappear from every board and group at once, and our server erases your records within 24 hours. This can’t be undone. Workouts stay in Apple Health."
     >
       <SettingSwitch
-        label="Erase walks on this phone"
+        label="Erase walks on my devices"
         on={eraseWalks}
         onChange={setEraseWalks}
         says={{
