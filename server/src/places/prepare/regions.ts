@@ -67,7 +67,7 @@ function state(code: string, name: string) {
   return division(name, [STATE_ABBREVIATIONS[code] ?? letters ?? initials]);
 }
 
-function onceEach<Value>(make: (code: string) => Value) {
+export function onceEach<Value>(make: (code: string) => Value) {
   const made = new Map<string, Value>();
   return (code: string) => (made.has(code) ? made : made.set(code, make(code))).get(code)!;
 }

@@ -3,7 +3,7 @@ import { greatCircleM } from '@amblekin/core/rules/geo';
 import { cityFilling, municipalityOf } from './cityLimits';
 import type { Listing } from './geonames';
 import { neighboursAmong } from './neighbours';
-import type { RegionByCode } from './regions';
+import { onceEach, type RegionByCode } from './regions';
 
 const CITY_MIN_POPULATION = 100_000;
 // Smaller towns seldom have listed neighbourhoods.
@@ -15,6 +15,7 @@ const MILLION_RADIUS_KM = 12;
 const NEIGHBOURHOOD_RADII = 2.5;
 // Large cities have far more listed neighbourhoods than their area alone would give them.
 const NEIGHBOURHOOD_PULL = 0.85;
+const DEGREE_KM = 111;
 const SAME_TOWN_KM = 5;
 const ECHO_KM = 8;
 const ECHO_POPULATION_GAP = 0.15;
@@ -22,6 +23,8 @@ const CAPITAL_KINDS = ['PPLC', 'PPLA'];
 
 const kmBetween = (a: Listing, b: Listing) => greatCircleM(a, b) / 1000;
 const radiusKm = ({ population }: Listing) => MILLION_RADIUS_KM * Math.sqrt(population / 1e6);
+const remoteness = (place: Listing, town: Listing) =>
+  kmBetween(place, town) / town.population ** NEIGHBOURHOOD_PULL;
 const isNeighbourhood = ({ kind }: Listing) => kind === 'PPLX';
 const isCity = ({ population }: Listing) => population >= CITY_MIN_POPULATION;
 const agree = (one: unknown, other: unknown) => !one || !other || one === other;
@@ -38,7 +41,10 @@ function parentFinder(listings: Listing[], regionByCode: RegionByCode) {
   const possible = listings.filter(
     town => town.population >= PARENT_MIN_POPULATION && !isNeighbourhood(town),
   );
-  const { within } = neighboursAmong(possible);
+  const stateOf = ({ regionCode }: Listing) =>
+    regionByCode(regionCode).state ?? regionByCode(regionCode).country;
+  const possibleIn = new Map(possible.map(town => [stateOf(town), [] as Listing[]]));
+  for (const town of possible) possibleIn.get(stateOf(town))?.push(town);
   // Smallest first, so that the largest in a municipality is the one that stays.
   const cities = possible.filter(isCity).reverse();
   const cityByName = new Map(cities.map(city => [`${city.countryCode}.${city.name}`, city]));
@@ -49,25 +55,25 @@ function parentFinder(listings: Listing[], regionByCode: RegionByCode) {
     if (cityByMunicipality.has(municipality)) cityByMunicipality.set(municipality, capital);
   }
 
+  /** The towns of a place's own state within a distance. Latitude rules most of them out cheaply. */
+  const within = (place: Listing, km: number) =>
+    (possibleIn.get(stateOf(place)) ?? []).filter(
+      town => Math.abs(town.lat - place.lat) * DEGREE_KM <= km && kmBetween(place, town) <= km,
+    );
+
   /** The larger towns in whose reach a place lies, likeliest first. */
-  function townsHolding(place: Listing, radii: number) {
-    const { country, state } = regionByCode(place.regionCode);
-    const municipality = municipalityOf(place);
-    function mayHold(town: Listing) {
-      const region = regionByCode(town.regionCode);
-      return (
-        town.population > place.population &&
-        region.country === country &&
-        region.state === state &&
-        agree(municipality, municipalityOf(town)) &&
-        kmBetween(place, town) <= radii * radiusKm(town)
-      );
-    }
-    const score = (town: Listing) => kmBetween(place, town) / town.population ** NEIGHBOURHOOD_PULL;
-    return within(place, PARENT_REACH_KM)
-      .filter(mayHold)
-      .sort((a, b) => score(a) - score(b));
-  }
+  const townsHolding = (place: Listing, radii: number) =>
+    within(place, PARENT_REACH_KM)
+      .filter(
+        town =>
+          town.population > place.population &&
+          kmBetween(place, town) <= radii * radiusKm(town) &&
+          agree(municipalityOf(place), municipalityOf(town)),
+      )
+      .sort((a, b) => remoteness(place, a) - remoteness(place, b));
+
+  const inCountyOf = (place: Listing) => (town: Listing) =>
+    agree(regionByCode(place.regionCode).county, regionByCode(town.regionCode).county);
 
   return (place: Listing) => {
     const filling = cityFilling(place);
@@ -80,8 +86,7 @@ function parentFinder(listings: Listing[], regionByCode: RegionByCode) {
     const seat = municipality && cityByMunicipality.get(municipality);
     if (seat && kmBetween(place, seat) <= NEIGHBOURHOOD_RADII * radiusKm(seat)) return seat;
 
-    const sharesCounty = (town: Listing) =>
-      agree(regionByCode(place.regionCode).county, regionByCode(town.regionCode).county);
+    const sharesCounty = inCountyOf(place);
     if (isNeighbourhood(place)) {
       const towns = townsHolding(place, NEIGHBOURHOOD_RADII);
       return towns.find(sharesCounty) ?? towns[0];
@@ -102,19 +107,22 @@ export function sortIntoTowns(largestFirst: Listing[], regionByCode: RegionByCod
   const { nearest } = neighboursAmong(largestFirst);
   const parents = new Map<Listing, Listing>();
   const landmarks = new Map<Listing, string>();
-  const townsByChain = new Map<string, Listing[]>();
+  const townsOfCounty = onceEach(() => new Map<string, Listing[]>());
+  const townsByNameIn = onceEach(regionCode => {
+    const { countryCode, state, county } = regionByCode(regionCode);
+    return townsOfCounty([countryCode, state?.name, county?.name].join('\t'));
+  });
 
   for (const place of largestFirst) {
-    const { state, county } = regionByCode(place.regionCode);
-    const chain = [place.countryCode, state?.name, county?.name, place.name].join('\t');
-    const namesakes = townsByChain.get(chain) ?? [];
+    const townsByName = townsByNameIn(place.regionCode);
+    const namesakes = townsByName.get(place.name) ?? [];
     const parent =
       parentOf(place) ?? namesakes.find(town => kmBetween(place, town) <= SAME_TOWN_KM);
     if (parent && parent !== place) {
       parents.set(place, parent);
       continue;
     }
-    townsByChain.set(chain, [...namesakes, place]);
+    townsByName.set(place.name, [...namesakes, place]);
     if (namesakes.length === 0) continue;
     const taken = [place.name, ...namesakes.map(town => landmarks.get(town))];
     const neighbour = nearest(place, ({ name }) => !taken.includes(name));
