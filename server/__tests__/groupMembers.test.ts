@@ -1,6 +1,9 @@
 import { DAY_MS } from '@amblekin/core/rules/days';
 import { journeyAtKm, makeGroup, noticeTitles } from '../../test/support/groups';
+import { until } from '../../test/support/until';
 import { worldPerTest } from '../../test/support/world';
+import { lockAsMember } from '../src/queries/groupAccess';
+import { withdrawInvites } from '../src/queries/groupInvitations';
 
 const world = worldPerTest();
 const crowd = count =>
@@ -170,4 +173,23 @@ test('deleting a group amid uploads, joins and reads fails none of them with a f
     expect(replies.filter(reply => reply.status >= 500).map(reply => reply.req.path)).toEqual([]);
   }
   expect(await world.db.rows('SELECT FROM memberships')).toEqual([]);
+});
+
+test('an account can be deleted while the owner of its group is revoking its invites', async () => {
+  const [ada, ben] = await world.people('Ada', 'Ben');
+  const group = await makeGroup(ada, [ben]);
+  await ben.post(`${group.path}/invites`).expect(200);
+  let deletion;
+  await world.db.transaction(async tx => {
+    await lockAsMember(tx, group.id, ada.id);
+    deletion = ben.delete('/me').then(reply => reply.status);
+    await until(() =>
+      tx.one(
+        'SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
+      ),
+    );
+    await withdrawInvites(tx, group.id);
+  });
+  expect(await deletion).toBe(200);
+  expect((await group.seenBy(ada)).group.memberCount).toBe(1);
 });

@@ -1,5 +1,5 @@
 import type { Queryable } from '../database/pool';
-import { announceToMembers, lockGroup } from './groupAccess';
+import { announceToMembers } from './groupAccess';
 import { dropInvitationsTo, withdrawInvites } from './groupInvitations';
 import { advanceGroup } from './groupProgress';
 import { noSuchMember, setOwner } from './members';
@@ -44,11 +44,9 @@ export async function expel(tx: Queryable, groupId: string, userId: string, now:
 /** Takes a locked person out of all their groups, handing over or deleting those they own. */
 export async function leaveAllGroups(tx: Queryable, userId: string, now: Date) {
   const groups = await tx.rows<{ id: string }>(
-    'SELECT group_id AS id FROM memberships WHERE user_id = $1 ORDER BY group_id',
+    `SELECT id FROM groups WHERE id IN (SELECT group_id FROM memberships WHERE user_id = $1)
+     ORDER BY id FOR NO KEY UPDATE`,
     [userId],
   );
-  for (const { id } of groups) {
-    await lockGroup(tx, id);
-    await leaveGroup(tx, id, userId, now);
-  }
+  for (const { id } of groups) await leaveGroup(tx, id, userId, now);
 }
