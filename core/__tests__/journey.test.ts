@@ -40,6 +40,16 @@ test('the town reached is the last at or before the distance, and only the end i
     expect(Math.abs(percent - (100 * atM) / journeyLengthM(stops))).toBeLessThanOrEqual(1);
   }));
 
+test('a leg to the exactly opposite point is half way round the world', () => {
+  for (let lat = 0; lat <= 90; lat++) {
+    const stops = measuredStops([
+      { name: 'Here', lat, lon: 0 },
+      { name: 'There', lat: -lat, lon: 180 },
+    ]);
+    expect(journeyLengthM(stops)).toBe(20_015_114);
+  }
+});
+
 test('the position on the map is as far from each town as the figures say', () =>
   anywhere((stops, atM) => {
     const { reached, next = reached } = positionOn(stops, atM);

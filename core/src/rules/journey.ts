@@ -8,6 +8,7 @@ export const JOURNEY_MAX_STOPS = 20;
 export const USUAL_DAY_M = 5000;
 
 const SAME_PLACE_M = 10;
+const HALF_ROUND_THE_WORLD_M = greatCircleM({ lat: 0, lon: 0 }, { lat: 0, lon: 180 });
 // Further off than this, a date would be a joke and not an estimate.
 const LONGEST_ESTIMATE_DAYS = 50 * 365;
 
@@ -31,7 +32,9 @@ export const repeatedStopIn = (towns: Waypoint[]) =>
 export function measuredStops(towns: Waypoint[]): Stop[] {
   let cumulativeM = 0;
   return towns.map((town, order) => {
-    cumulativeM += Math.round(greatCircleM(towns[order - 1] ?? town, town));
+    const legM = greatCircleM(towns[order - 1] ?? town, town);
+    // The haversine formula can give NaN for two points that are exactly opposite.
+    cumulativeM += Math.round(Number.isNaN(legM) ? HALF_ROUND_THE_WORLD_M : legM);
     return { order, name: town.name, lat: town.lat, lon: town.lon, cumulativeM };
   });
 }
