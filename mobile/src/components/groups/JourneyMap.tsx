@@ -18,17 +18,19 @@ function TownPin({ name, reached, label }: { name: string; reached: boolean; lab
     <View collapsable={false} style={styles.pin}>
       <TownDot reached={reached} />
       {label && (
-        <Words
-          centred
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={[
-            styles.name,
-            { width: label.width, transform: [{ translateX: label.x }, { translateY: label.y }] },
-          ]}
+        <View
+          style={{
+            position: 'absolute',
+            width: label.width,
+            // The width is a generous guess, so the name keeps to its town's side of it.
+            alignItems: label.x === 0 ? 'center' : label.x > 0 ? 'flex-start' : 'flex-end',
+            transform: [{ translateX: label.x }, { translateY: label.y }],
+          }}
         >
-          {name}
-        </Words>
+          <Words numberOfLines={1} allowFontScaling={false} style={styles.name}>
+            {name}
+          </Words>
+        </View>
       )}
     </View>
   );
@@ -126,7 +128,7 @@ const useStyles = stylesFor(tones => ({
     justifyContent: 'center',
   },
   name: {
-    position: 'absolute',
+    paddingHorizontal: 3,
     fontSize: 11,
     lineHeight: LABEL_HEIGHT_PT,
     fontWeight: '700',

@@ -23,13 +23,16 @@ export interface TownLabel {
   width: number;
 }
 
+type Spot = Pick<TownLabel, 'x' | 'y'>;
 type Box = TownLabel & { height: number };
 
-const square = (side: number) => (middle: { x: number; y: number }) => ({
+const square = (side: number) => (middle: Spot) => ({
   ...middle,
   width: side,
   height: side,
 });
+
+const apart = (one: Spot, other: Spot) => Math.hypot(one.x - other.x, one.y - other.y);
 
 const overlap = (one: Box, other: Box) =>
   Math.abs(one.x - other.x) < (one.width + other.width) / 2 &&
@@ -57,9 +60,10 @@ export function townLabels(frame: MapFrame, towns: Stop[], lines: GeoPoint[][], 
     .flatMap(line =>
       evenlySpaced(line, Math.min(LINE_MAX_SAMPLES, 2 + Math.ceil(lineLength(line) / TOWN_PT))),
     );
+  const dots = towns.map(place);
   const taken = [
     square(POSITION_PT)(place(here)),
-    ...towns.map(place).map(square(TOWN_PT)),
+    ...dots.map(square(TOWN_PT)),
     ...along.map(square(LINE_PT)),
   ];
 
@@ -68,10 +72,13 @@ export function townLabels(frame: MapFrame, towns: Stop[], lines: GeoPoint[][], 
   for (const town of towns) {
     const [at, where] = [place(town), `${town.lat} ${town.lon}`];
     if (named.has(where) || !fits(square(0)(at))) continue;
-    const width = Math.min(LABEL_MAX_WIDTH_PT, (town.name.length + 1.5) * LETTER_PT);
+    const width = Math.min(LABEL_MAX_WIDTH_PT, (town.name.length + 2.5) * LETTER_PT);
+    // A name that is nearer to another dot is read as that town's, except at the end of the line.
+    const isEnd = town.order === 0 || town.order === towns.length - 1;
     const box = offsetsFor(width)
       .map(({ x, y }) => ({ x: at.x + x, y: at.y + y, width, height: LABEL_HEIGHT_PT }))
-      .find(tried => fits(tried) && !taken.some(other => overlap(tried, other)));
+      .filter(tried => fits(tried) && !taken.some(other => overlap(tried, other)))
+      .find(tried => isEnd || dots.every(dot => apart(tried, at) <= apart(tried, dot) + LINE_PT));
     if (!box) continue;
     taken.push(box);
     named.add(where);
