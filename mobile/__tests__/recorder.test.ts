@@ -104,7 +104,7 @@ describe('never losing a walk', () => {
     for (let launch = 0; launch < 2; launch++) {
       ada.goSuspended(3600, 900);
       await phone.launch();
-      expect(recording()).toMatchObject({ interrupted: true, walk: { state: 'paused' } });
+      expect(recording()).toMatchObject({ mishap: 'interrupted', walk: { state: 'paused' } });
       expect(900 - outing().elapsedS).toBeLessThan(5);
       expect(outing().elapsedS).toBeLessThanOrEqual(900);
       expectAbout(totalsOf(recording().walk).distanceM, 1200);
@@ -116,6 +116,83 @@ describe('never losing a walk', () => {
     expectAbout(walk.steps, 1400 / 0.75);
     expectAbout(greatCircleM(walk.route[0], walk.route.at(-1)), 1400);
     expect(journalKeys()).toEqual([]);
+  });
+
+  test('a walk killed while suspended can take back the time since, with its steps', async () => {
+    phone.state.access.location = 'denied';
+    await ada.start();
+    await ada.go(10, { steps: 20 });
+    await phone.fire('front', false);
+    ada.goSuspended(1200, 2000);
+    await phone.launch();
+    await Promise.all([ada.recorder.resumeUnbroken(), ada.recorder.resumeUnbroken()]);
+    expect(outing()).toMatchObject({ paused: false, elapsedS: 1210 });
+    const walk = await ada.finish();
+    expect(walk).toMatchObject({ durationS: 1210, steps: 2020 });
+    expectAbout(walk.distanceM, 1480);
+    expect(phone.state.workouts.get(walk.id).pauses).toEqual([]);
+  });
+
+  test('a damaged record is rebuilt from its route, as a private walk', async () => {
+    await ada.start();
+    await ada.go(400);
+    await ada.recorder.pause();
+    await ada.go(200);
+    await ada.recorder.resume();
+    await ada.go(500);
+    phone.state.disk.set('walks/Ada/underWay', '{"format":1,"id');
+    await phone.launch();
+    expect(recording()).toMatchObject({ mishap: 'rebuilt', walk: { state: 'paused' } });
+    const walk = await ada.finish();
+    expect(walk.isPrivate).toBe(true);
+    expectAbout(walk.durationS, 900);
+    expectAbout(walk.distanceM, 1260);
+    expectAbout(walk.steps, 1680);
+    expect(journalKeys()).toEqual([]);
+  });
+
+  test('a damaged record with no route is owned up to until it is dismissed', async () => {
+    phone.state.disk.set('walks/Ada/underWay', '');
+    await phone.launch();
+    await phone.launch();
+    expect(recording()).toMatchObject({ mishap: 'lost', walk: null });
+    await ada.recorder.discard();
+    expect([recording().mishap, journalKeys()]).toEqual([null, []]);
+  });
+
+  test.each(['fails', 'never ends'])(
+    'whichever write of Finish %s, one walk is kept',
+    async how => {
+      for (let spoiled = 0; spoiled < 5; spoiled++) {
+        await ada.start();
+        await ada.go(30);
+        await ada.recorder.pause();
+        await phone.pass();
+        let writes = 0;
+        for (const name of ['setItem', 'setMany', 'removeMany']) {
+          const write = phone.device.storage[name];
+          phone.device.storage[name] = (...given) => {
+            if (writes++ < spoiled) return write(...given);
+            return how === 'fails' ? Promise.reject(new Error('No disk')) : new Promise(() => {});
+          };
+        }
+        ada.recorder.finish().catch(() => {});
+        await phone.pass();
+        await phone.launch();
+        await ada.recorder.finish();
+        const kept = Array(spoiled + 1).fill({ durationS: 30, healthSaved: true });
+        expect(await history()).toMatchObject(kept);
+        expect([phone.state.workouts.size, journalKeys()]).toEqual([kept.length, []]);
+      }
+    },
+  );
+
+  test('a deleted walk does not come back from a record that could not be cleared', async () => {
+    jest.spyOn(phone.device.storage, 'removeMany').mockRejectedValueOnce(new Error('No disk'));
+    await phone.account.walks.remove(await ada.walk());
+    expect(journalKeys()).not.toEqual([]);
+    await phone.launch();
+    expect([outing(), journalKeys(), await history()]).toEqual([null, [], []]);
   });
 
   test('a failed save is shown, and made up for once there is room, even while paused', async () => {
@@ -222,10 +299,11 @@ describe('without a permission', () => {
     expect(walk).toMatchObject({ steps: 700, stepsFromHealth: true });
 
     phone.state.stepsBetween = () => 1000;
-    await phone.account.walks.catchUpWithHealth(walk);
+    await phone.fire('wake');
     const [later] = await history();
     expect(later.steps).toBe(1000);
     expectAbout(later.distanceM, 730);
+    expect([...phone.state.workouts.values()]).toMatchObject([{ distanceM: later.distanceM }]);
   });
 
   test('health: the walk is kept, and its workout can be saved later', async () => {
@@ -235,5 +313,12 @@ describe('without a permission', () => {
     await phone.account.walks.saveWorkout(walk);
     expect(await history()).toMatchObject([{ healthSaved: true }]);
     expect(phone.state.workouts.get(walk.id).route).toEqual(walk.route);
+  });
+
+  test('health: a refused second try does not forget the workout of the first', async () => {
+    const walk = await ada.walk();
+    phone.state.access.health = 'denied';
+    await phone.account.walks.saveWorkout(walk);
+    expect(await history()).toMatchObject([{ healthSaved: true }]);
   });
 });

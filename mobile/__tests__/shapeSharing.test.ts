@@ -131,3 +131,18 @@ test('“Hide start and finish” also trims the shapes that were shared without
   expect(trimmed.points).not.toEqual(whole.points);
   expect(others).toEqual([]);
 });
+
+test.each(['walk', 'route'])(
+  'an untrimmed shape whose %s is damaged is withdrawn instead',
+  async part => {
+    await change({ hideStartAndFinish: false });
+    const { id } = await ada.walk();
+    const { disk } = phone.state;
+    disk.set(
+      [...disk.keys()].find(key => key.includes(`/${part}/`)),
+      '[',
+    );
+    await change({ hideStartAndFinish: true });
+    expect(phone.api.sentTo(deleteShape)).toMatchObject([{ params: { walkId: id } }]);
+  },
+);

@@ -114,7 +114,7 @@ describe('with many walks', () => {
     disk.set(later, disk.get(later).replace('"format":1', '"format":2'));
     await phone.launch();
     const page = await walks().archive.page();
-    expect([page.walks.length, page.unreadable]).toEqual([19, 2]);
+    expect([page.walks.length, page.unreadableIds.length]).toEqual([19, 2]);
     expect(disk.has(later)).toBe(true);
   });
 

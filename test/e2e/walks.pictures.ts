@@ -53,3 +53,17 @@ test('a walk that lacks everything', async ({ openPhone, world }) => {
   await expect(phone.text(/Steps from Apple Health/)).toBeVisible();
   await phone.look('walk-summary-health-steps');
 });
+
+test('a walk that cannot be restored', async ({ openPhone, world }) => {
+  const ada = await world.person('Ada');
+  const phone = await openPhone(ada);
+  await phone.control(
+    ({ disk }, key) => disk.setItem(`walks/${key}/underWay`, '{'),
+    ada.user.walksKey,
+  );
+  await phone.relaunch();
+  await phone.tab('Walk');
+  await phone.look('walk-lost');
+  await phone.tap('Dismiss');
+  await expect(phone.text(/can’t be restored/)).toBeHidden();
+});

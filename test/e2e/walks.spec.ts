@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@amblekin/core/rules/days';
 import { expect, test } from './support/fixtures';
 import { look } from './support/phone';
 import { finishWalk, startWalk, takeWalk } from './support/walking';
@@ -128,9 +129,11 @@ test('a walk killed offline comes back paused, and ends in History', async ({
   await expect(phone.text(/can’t be saved just now/)).toBeHidden();
 
   await phone.page.emulateMedia({ reducedMotion: 'reduce' });
+  await world.advance(35.9 * MINUTE_MS);
   await phone.relaunch();
   await phone.tap(/^Walk paused · 15:\d\d/);
   await expect(phone.button('Resume')).toBeVisible();
+  await expect(phone.button(/^I kept walking: add 2\d min$/)).toBeVisible();
   await phone.look('walk-restored');
   await finishWalk(phone);
   await expect(phone.text(/workout without its route/)).toBeVisible();
@@ -143,6 +146,100 @@ test('a walk killed offline comes back paused, and ends in History', async ({
     () => document.querySelector('[aria-label^="Route art"]')?.innerHTML,
   );
   expect(await firstFrame.jsonValue()).toContain('fill="none"');
+});
+
+test('damaged walks are rebuilt, owned up to or deleted, links included', async ({
+  openPhone,
+  world,
+}) => {
+  const phone = await openPhone(await world.person('Ada', { shareRouteShape: true }), {
+    motion: 'denied',
+  });
+  async function rewrite(pattern, from, to) {
+    await phone.control(
+      async ({ disk }, edit) => {
+        const key = (await disk.getAllKeys()).find(name => name.match(edit.pattern));
+        await disk.setItem(key, (await disk.getItem(key)).replace(edit.from, edit.to));
+      },
+      { pattern, from, to },
+    );
+    await phone.relaunch();
+  }
+
+  await startWalk(phone);
+  await phone.walkFor(300);
+  await phone.tap('Pause');
+  await expect(phone.button('Resume')).toBeVisible();
+  await rewrite('underWay$', '{', '');
+  // With no live count, the bar names no steps.
+  await phone.tap(/^Walk paused · [45]:\d\d$/);
+  await expect(phone.text(/rebuilt from its route/)).toBeVisible();
+  await phone.look('walk-rebuilt');
+  await finishWalk(phone);
+  await phone.tap('Share link');
+  await phone.tap('Done');
+  expect(await sharedShapes(world)).toHaveLength(1);
+
+  await rewrite('/walk/', '"format":1', '"format":0');
+  await phone.tab('Walk');
+  await phone.tap('History');
+  await expect(phone.text('1 walk couldn’t be read.')).toBeVisible();
+  await phone.tap('Delete');
+  await phone.look('history-unreadable');
+  await phone.confirm('Delete');
+  await expect(phone.text('No walks yet')).toBeVisible();
+  await expect.poll(() => sharedShapes(world)).toEqual([]);
+  expect(String(await phone.control(({ disk }) => disk.getAllKeys()))).not.toContain('/route/');
+});
+
+test('a walk keeps its time of day after a journey to another zone', async ({
+  openPhone,
+  world,
+}) => {
+  const phone = await openPhone(await world.person('Ada'));
+  // Tokyo, until the relaunch.
+  await phone.control(() => void (Date.prototype.getTimezoneOffset = () => -540));
+  await takeWalk(phone, 60);
+  await phone.relaunch();
+  await phone.tab('Walk');
+  await phone.tap(/^Wednesday/);
+  await expect(phone.text(/^10 March, 21:0\d/)).toBeVisible();
+});
+
+test('the dev page walks each segment of a GPX file, and not the gap between', async ({
+  page,
+  world,
+}) => {
+  await page.goto(world.url);
+  const station = page.getByRole('region', { name: 'left phone' });
+  const point = (lat, time = '') =>
+    `<trkpt lat="${lat}" lon="7">${time && `<time> ${time} </time>`}</trkpt>`;
+  // 111 m in 100 s and then a rest. Far away, a stale fix and 111 m with no times.
+  const segments = [
+    [
+      point(45, '2026-05-01T10:00:00Z'),
+      point(45.001, '2026-05-01T10:01:40Z'),
+      point(45.001, '2026-05-01T10:05:00Z'),
+    ],
+    [point(46), point(45.1), point(45.101)],
+  ].map(points => `<trkseg>${points.join('')}</trkseg>`);
+  const text = `<gpx version="1.0"><trk>${segments.join('')}</trk></gpx>`;
+  const choose = gpx =>
+    station
+      .getByLabel('GPX file')
+      .setInputFiles({ name: 'two.gpx', mimeType: '', buffer: Buffer.from(gpx) });
+
+  await choose(text.replace('45.1', '45,1'));
+  await expect(station.getByText(/decimal commas/)).toBeVisible();
+  await choose(text);
+  await expect(station.getByLabel('Route')).toHaveValue('two.gpx');
+  const steps = await page.frame({ url: /phone=left/ }).evaluate(() => {
+    const { legs } = window.handset;
+    const fromMs = legs.sensorClock.now();
+    legs.leap(3600);
+    return [101, 299, 3601].map(second => legs.stepsBetween(fromMs, fromMs + second * 1000));
+  });
+  expect(steps).toEqual([150, 150, 301]);
 });
 
 test('the summary of a walk together names the partner and trades shapes', async ({

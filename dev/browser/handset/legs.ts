@@ -10,7 +10,9 @@ import { signal } from './signal';
 const TICK_MS = 250;
 // Faster than this, the person is being carried and takes no steps.
 const FASTEST_ON_FOOT_MPS = 4.5;
-const REMEMBERED_STRETCHES = 4000;
+// Steps are remembered in short stretches, for about 14 hours of walking.
+const STRETCH_MS = 10 * SECOND_MS;
+const REMEMBERED_STRETCHES = 5000;
 
 const chosenTrack = keptStore<Track>('track', builtInTracks[0]);
 
@@ -42,20 +44,30 @@ function positionAt(alongS: number): GeoPoint {
   const { points, loops } = chosenTrack.getState();
   const endS = points.at(-1)?.s ?? 0;
   const s = loops ? alongS % endS : Math.min(alongS, endS);
-  const index = Math.max(
-    1,
-    points.findIndex(point => point.s >= s),
-  );
-  const [from, to] = points.slice(index - 1, index + 1);
+  let [before, after] = [0, points.length - 1];
+  while (after - before > 1) {
+    const middle = Math.floor((before + after) / 2);
+    if ((points[middle]?.s ?? 0) < s) before = middle;
+    else after = middle;
+  }
+  const [from, to] = [points[before], points[after]];
   if (!from || !to) throw new Error('A track needs two points');
   const { east, north } = offsetM(from, to);
   const share = (s - from.s) / (to.s - from.s || 1);
   return movedByM(from, east * share, north * share);
 }
 
+function addSecond(stretches: Legs['stretches'], fromMs: number, steps: number) {
+  const [lastFromMs = 0, lastToMs = 0, lastSteps = 0] = stretches.at(-1) ?? [];
+  const toMs = fromMs + SECOND_MS;
+  if (Math.abs(fromMs - lastToMs) < SECOND_MS && lastToMs - lastFromMs < STRETCH_MS)
+    stretches.splice(-1, 1, [lastFromMs, toMs, lastSteps + steps]);
+  else stretches.push([fromMs, toMs, steps]);
+}
+
 /** Plays the seconds that end now: the person moves along the track, and Health counts it. */
 function play(seconds: number, isMoving: boolean) {
-  const { alongS, stretches } = state.getState();
+  const { alongS } = state.getState();
   const toMs = sensorClock.now();
   const fromMs = toMs - seconds * SECOND_MS;
   const fixes = Array.from({ length: seconds + 1 }, (_, s) => ({
@@ -63,16 +75,17 @@ function play(seconds: number, isMoving: boolean) {
     t: fromMs + s * SECOND_MS,
     accuracyM: 5,
   }));
-  const moves = fixes.slice(1).map((fix, s) => greatCircleM(fixes[s] ?? fix, fix));
-  const metres = moves
-    .filter(move => move < FASTEST_ON_FOOT_MPS)
-    .reduce((sum, move) => sum + move, 0);
 
   if (isMoving) {
-    state.setState({
-      alongS: alongS + seconds,
-      stretches: [...stretches.slice(-REMEMBERED_STRETCHES), [fromMs, toMs, metres / STEP_M]],
+    const stretches = state.getState().stretches.slice(-REMEMBERED_STRETCHES);
+    let metres = 0;
+    fixes.forEach((fix, s) => {
+      const moveM = greatCircleM(fix, fixes[s + 1] ?? fix);
+      if (!moveM || moveM >= FASTEST_ON_FOOT_MPS) return;
+      metres += moveM;
+      addSecond(stretches, fix.t, moveM / STEP_M);
     });
+    state.setState({ alongS: alongS + seconds, stretches });
     hardware.setState(({ healthDays }) => {
       const date = deviceDate(clock.now());
       const day = healthDays?.[date] ?? { steps: 0, distanceM: 0 };

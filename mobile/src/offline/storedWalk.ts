@@ -16,6 +16,8 @@ const anyWalk = z.object({
   /** The walker's own date at Start, which travel must not move. */
   date: z.iso.date(),
   startedAt: z.number(),
+  /** How far the walker's clock was behind UTC at Start. */
+  behindUtcMin: z.number(),
   isPrivate: z.boolean(),
 });
 

@@ -12,6 +12,7 @@ const WALK_KEY = /^walk\/\d{4}-\d\d-\d\d\//;
 const walkKey = ({ date, startedAt, id }: FinishedWalk) =>
   `walk/${date}/${Math.round(startedAt)}/${id}`;
 const weekOfKey = (key: string) => mondayOf(key.split('/')[1] ?? '');
+const idOfKey = (key: string) => key.slice(key.lastIndexOf('/') + 1);
 const routeKey = (walkId: string) => `route/${walkId}`;
 const deletedKey = (walkId: string) => `deleted/${walkId}`;
 
@@ -46,8 +47,12 @@ export async function openWalkArchive(shelf: KeyValueStore, onChange: () => unkn
       const next = keys.findIndex(key => key < weekStart);
       const wanted = keys.slice(from, next < 0 ? undefined : next);
       const texts = await shelf.getMany(wanted);
-      const walks = wanted.flatMap(key => parseStored(finishedWalk, texts[key]) ?? []);
-      return { walks, unreadable: wanted.length - walks.length, next: next < 0 ? null : next };
+      const found = wanted.map(key => parseStored(finishedWalk, texts[key]));
+      return {
+        walks: found.filter(walk => walk !== undefined),
+        unreadableIds: wanted.filter((_, index) => !found[index]).map(idOfKey),
+        next: next < 0 ? null : next,
+      };
     },
 
     keep: (walk: FinishedWalk, route: RoutePoint[]) =>
@@ -64,12 +69,13 @@ export async function openWalkArchive(shelf: KeyValueStore, onChange: () => unkn
         if (walk) await shelf.setItem(walkKey(walk), JSON.stringify({ ...walk, ...changes }));
       }),
 
-    remove: (walk: FinishedWalk) =>
+    remove: (walkId: string) =>
       change(async () => {
-        const key = walkKey(walk);
-        // The watch may deliver a walk again at any time.
-        if (walk.on === 'watch') await shelf.setItem(deletedKey(walk.id), 'true');
-        await shelf.removeMany([key, routeKey(walk.id)]);
+        const key = keyOf(walkId);
+        if (!key) return;
+        // The watch, or a journal that could not be cleared, may deliver the walk again.
+        await shelf.setItem(deletedKey(walkId), 'true');
+        await shelf.removeMany([key, routeKey(walkId)]);
         keys = keys.filter(other => other !== key);
       }),
   };

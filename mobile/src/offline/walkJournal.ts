@@ -9,7 +9,7 @@ const WALK_KEY = 'underWay';
 // A save rewrites only the last page, so it costs the same all through a walk.
 const POINTS_PER_PAGE = 100;
 
-const savedWalk = walkUnderWay.extend({ pages: z.int().min(0) });
+const paged = z.object({ pages: z.int().min(0) });
 const pageKey = (page: number) => `${WALK_KEY}/${page}`;
 
 /** The walk under way, saved as it goes so that it outlives the app. */
@@ -18,6 +18,7 @@ export function walkJournal(shelf: KeyValueStore) {
   let saved = { walkId: '', points: 0 };
   let newest: WalkUnderWay | undefined;
   let lastWrite = Promise.resolve();
+  const ownKeys = async () => (await shelf.getAllKeys()).filter(key => key.startsWith(WALK_KEY));
 
   async function store(walk: WalkUnderWay, route: RoutePoint[], points: number) {
     const pages = Math.ceil(points / POINTS_PER_PAGE);
@@ -34,14 +35,16 @@ export function walkJournal(shelf: KeyValueStore) {
   }
 
   return {
+    /** `walk` is missing if its record is damaged. */
     async read() {
-      const found = parseStored(savedWalk, await shelf.getItem(WALK_KEY));
-      if (!found) return null;
-      const { pages, ...walk } = found;
+      const text = await shelf.getItem(WALK_KEY);
+      if (text === null) return null;
+      const pages = parseStored(paged, text)?.pages ?? (await ownKeys()).length;
       const keys = Array.from({ length: pages }, (_, page) => pageKey(page));
       const texts = await shelf.getMany(keys);
       // A damaged page costs its own points and no more.
-      return { walk, route: keys.flatMap(key => unpackRoute(texts[key]) ?? []) };
+      const route = keys.flatMap(key => unpackRoute(texts[key]) ?? []);
+      return { walk: parseStored(walkUnderWay, text), route };
     },
 
     /** After a failure, the next write makes up for what was missed. */
@@ -54,7 +57,7 @@ export function walkJournal(shelf: KeyValueStore) {
 
     clear: () =>
       turn(async () => {
-        await shelf.removeMany((await shelf.getAllKeys()).filter(key => key.startsWith(WALK_KEY)));
+        await shelf.removeMany(await ownKeys());
         saved = { walkId: '', points: 0 };
       }),
   };

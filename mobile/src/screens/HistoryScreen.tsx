@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Loaded } from '../components/common/Loaded';
 import { NothingYet } from '../components/common/NothingYet';
 import { Page } from '../components/common/Page';
+import { UnreadableWalks } from '../components/walk/UnreadableWalks';
 import { WalkNote } from '../components/walk/WalkNote';
 import { WalkTile } from '../components/walk/WalkTile';
 import { WeekHeading } from '../components/walk/WeekHeading';
@@ -12,7 +13,6 @@ import { useWalkHistory } from '../hooks/walks';
 import type { ScreenProps } from '../navigation/params';
 import type { FinishedWalk } from '../offline/storedWalk';
 import { gaps } from '../styles/tokens';
-import { pluralLabel } from '../utils/labels';
 
 type Entry = WeekOfWalks | FinishedWalk;
 
@@ -25,25 +25,16 @@ const renderEntry = ({ item }: { item: Entry }) => (
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const history = useWalkHistory();
   const pages = history.data?.pages ?? [];
-  const unreadable = pages.reduce((sum, page) => sum + page.unreadable, 0);
+  const unreadableIds = pages.flatMap(page => page.unreadableIds);
   const weeks = byWeek(pages.flatMap(page => page.walks));
 
-  const troubles = (
-    <>
-      {unreadable > 0 && (
-        <WalkNote icon={TriangleAlert}>
-          {pluralLabel(unreadable, 'walk')} couldn’t be read.
-        </WalkNote>
-      )}
-      {history.isFetchNextPageError && (
-        <WalkNote
-          icon={TriangleAlert}
-          action={{ label: 'Retry', onPress: () => history.fetchNextPage() }}
-        >
-          Earlier walks didn’t load.
-        </WalkNote>
-      )}
-    </>
+  const cutShort = (
+    <WalkNote
+      icon={TriangleAlert}
+      action={{ label: 'Retry', onPress: () => history.fetchNextPage() }}
+    >
+      Earlier walks didn’t load.
+    </WalkNote>
   );
   const none = (
     <NothingYet
@@ -54,6 +45,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   );
   return (
     <Page title="History" ownScroll>
+      {unreadableIds.length > 0 && <UnreadableWalks walkIds={unreadableIds} />}
       <Loaded query={history}>
         {() => (
           <FlashList<Entry>
@@ -63,8 +55,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
             getItemType={entry => ('walks' in entry ? 'week' : 'walk')}
             // Left on, a walk that arrives from the watch would be added out of sight.
             maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={unreadable ? null : none}
-            ListFooterComponent={troubles}
+            ListEmptyComponent={unreadableIds.length ? null : none}
+            ListFooterComponent={history.isFetchNextPageError ? cutShort : null}
             onEndReached={() => void history.fetchNextPage({ cancelRefetch: false })}
             onEndReachedThreshold={1}
           />

@@ -6,6 +6,7 @@ import { IconButton, PillButton } from '../components/common/Buttons';
 import { Page } from '../components/common/Page';
 import { Partners } from '../components/friends/Partners';
 import { LiveRoute, WatchFace } from '../components/walk/LiveRoute';
+import { MishapNote } from '../components/walk/MishapNote';
 import { PrivateWalkSwitch } from '../components/walk/PrivateWalkSwitch';
 import { RecentWalks } from '../components/walk/RecentWalks';
 import { AccessNotes, RecordingNotes } from '../components/walk/RecordingNotes';
@@ -37,6 +38,7 @@ export function WalkScreen({ navigation }: ScreenProps<'WalkHome'>) {
     );
     return (
       <Page title="Walk" action={history} footer={start}>
+        <MishapNote />
         <AccessNotes />
         {hasLargeText && privacy}
         <RecentWalks />

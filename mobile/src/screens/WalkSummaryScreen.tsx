@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { ButtonPair } from '../components/common/Buttons';
 import { Loaded } from '../components/common/Loaded';
 import { NothingYet } from '../components/common/NothingYet';
@@ -10,20 +9,13 @@ import { ShareLinkButton, SharePictureButton } from '../components/walk/ShareBut
 import { WalkArt } from '../components/walk/WalkArt';
 import { WalkFacts } from '../components/walk/WalkFacts';
 import { WorkoutNote } from '../components/walk/WorkoutNote';
-import { useAccount } from '../context/AccountContext';
 import { useFinishedWalk } from '../hooks/walks';
-import { toastProblem } from '../lib/toast';
 import type { ScreenProps } from '../navigation/params';
 import { weekdayLabel } from '../utils/labels';
 
 export function WalkSummaryScreen({ navigation, route }: ScreenProps<'WalkSummary'>) {
-  const { walks } = useAccount();
   const query = useFinishedWalk(route.params.walkId);
   const walk = query.data;
-
-  useEffect(() => {
-    if (walk?.stepsFromHealth) walks.catchUpWithHealth(walk).catch(toastProblem);
-  }, [walk, walks]);
 
   if (!walk) {
     return (

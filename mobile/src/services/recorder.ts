@@ -13,6 +13,7 @@ import { startLiveRoute } from './liveRoute';
 import {
   begun,
   paused,
+  rebuiltFrom,
   resumed,
   stepsIn,
   timedTo,
@@ -28,13 +29,13 @@ const CLOCK_SET_BACK_MS = 5 * SECOND_MS;
 
 interface Recording {
   walk: WalkUnderWay | null;
-  /** The app ended in mid-walk, and the walk has not been resumed since. */
-  interrupted: boolean;
+  /** What launch found of a walk that the app ended in the middle of. Recording again clears it. */
+  mishap: 'interrupted' | 'rebuilt' | 'lost' | null;
   /** The last save failed. Saving goes on being tried. */
   unsaved: boolean;
 }
 
-const IDLE: Recording = { walk: null, interrupted: false, unsaved: false };
+const IDLE: Recording = { walk: null, mishap: null, unsaved: false };
 
 /** Where a walk goes when it ends. */
 interface Destination {
@@ -129,7 +130,7 @@ export async function openRecorder(
 
   function record(walk: WalkUnderWay) {
     apply({ walk, route: [] });
-    state.setState({ interrupted: false });
+    state.setState({ mishap: null });
     listen(walk);
     void save();
   }
@@ -155,27 +156,32 @@ export async function openRecorder(
     void save();
   }
 
-  function end({ id }: WalkUnderWay) {
+  function end() {
     stopListening();
     route = startLiveRoute();
     state.setState(IDLE);
-    if (outing.getState()?.walkId === id) outing.setState(null, true);
+    if (outing.getState()?.on === 'phone') outing.setState(null, true);
   }
 
   async function handOver(ended: Progress) {
     await destination.keep(ended);
-    end(ended.walk);
+    end();
     // If this fails, the next launch finds that the walk was kept and clears it then.
     await journal.clear().catch(() => {});
   }
 
-  const left = await journal.read();
-  if (left && (await destination.wasKept(left.walk.id))) await handOver(left);
-  else if (left) {
-    const stopped = paused(left.walk);
+  async function restore() {
+    const left = await journal.read();
+    if (!left) return;
+    const walk = left.walk ?? rebuiltFrom(left.route, randomId());
+    if (!walk) return state.setState({ mishap: 'lost' });
+    if (await destination.wasKept(walk.id)) return handOver({ ...left, walk });
+    const stopped = paused(walk);
     apply({ walk: stopped.walk, route: left.route.concat(stopped.route) });
-    state.setState({ interrupted: left.walk.state === 'recording' });
+    if (!left.walk) state.setState({ mishap: 'rebuilt' });
+    else if (walk.state === 'recording') state.setState({ mishap: 'interrupted' });
   }
+  await restore();
 
   // Listening afresh picks up a permission that was granted in Settings.
   const stopWatchingFront = device.shell.onFrontChange(inFront => {
@@ -210,6 +216,15 @@ export async function openRecorder(
         return Promise.resolve();
       }),
 
+    /** Resumes an interrupted walk from where it stopped, so that the time and steps since count. */
+    resumeUnbroken: () =>
+      command(async () => {
+        const { walk, mishap } = state.getState();
+        if (!walk || mishap !== 'interrupted' || closed) return;
+        record(resumed(walk, walk.span.toMs));
+        await catchUp();
+      }),
+
     /** Resolves to the walk's id. If it cannot be stored, it stays paused for another try. */
     finish: () =>
       command(async () => {
@@ -227,11 +242,10 @@ export async function openRecorder(
     discard: () =>
       command(async () => {
         await pause();
-        const walk = current();
         // No retry of a failed save may follow the clearing.
         stopListening();
         await journal.clear();
-        if (walk) end(walk);
+        end();
       }),
 
     /** Pauses the walk, saves it and lets go of the sensors. */

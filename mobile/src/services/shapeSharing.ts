@@ -12,7 +12,7 @@ import { openUploadQueue } from '../offline/uploadQueue';
 import type { WalkArchive } from '../offline/walkArchive';
 import type { AccountParts } from './accountParts';
 
-/** `offer` uploads a shape only if something will show it; `replace` always does. */
+/** `offer` uploads a shape only if something will show it; `replace` does, or else withdraws it. */
 const errand = z.object({ walkId: z.string(), action: z.enum(['offer', 'replace', 'withdraw']) });
 type Errand = z.infer<typeof errand>;
 
@@ -42,12 +42,11 @@ export async function startShapeSharing(parts: AccountParts, archive: WalkArchiv
   }
 
   async function run({ walkId, action }: Errand) {
-    if (action === 'withdraw') return backend.call(deleteShape, { params: { walkId } });
-    const walk = await archive.read(walkId);
-    if (!walk) return;
-    if (action === 'offer' && !walk.sessionIds.length && !(await usesWeekInLines(backend))) return;
-    const points = await shapeOf(walk);
+    const walk = action === 'withdraw' ? null : await archive.read(walkId);
+    if (action === 'offer' && !walk?.sessionIds.length && !(await usesWeekInLines(backend))) return;
+    const points = walk && (await shapeOf(walk));
     if (points && profile.state.getState().shareRouteShape) await upload(walk, points);
+    else if (action !== 'offer') await backend.call(deleteShape, { params: { walkId } });
   }
 
   const queue = await openUploadQueue(shelf, {

@@ -41,6 +41,7 @@ export const begun = (id: string, isPrivate: boolean, nowMs: number): WalkUnderW
   isPrivate,
   date: deviceDate(nowMs),
   startedAt: nowMs,
+  behindUtcMin: new Date(nowMs).getTimezoneOffset(),
   state: 'recording',
   earlierSpans: [],
   span: spanFrom(nowMs),
@@ -74,7 +75,7 @@ export const resumed = (walk: WalkUnderWay, nowMs: number): WalkUnderWay => ({
 
 /** The facts of a walk that has ended, before Health has heard of it. */
 export function summed({ walk, route }: Progress) {
-  const { format, id, date, startedAt, isPrivate } = walk;
+  const { format, id, date, startedAt, behindUtcMin, isPrivate } = walk;
   const { durationMs, ...totals } = totalsOf(walk);
   return {
     ...totals,
@@ -82,6 +83,7 @@ export function summed({ walk, route }: Progress) {
     id,
     date,
     startedAt,
+    behindUtcMin,
     isPrivate,
     on: 'phone' as const,
     // The last span ends too early if the clock was set back on the way.
@@ -118,4 +120,16 @@ export function replayed(fresh: WalkUnderWay, spans: Stretch[], readings: Readin
   }
   // The first span is the empty one that the walk began with.
   return { ...whole, walk: { ...whole.walk, earlierSpans: whole.walk.earlierSpans.slice(1) } };
+}
+
+/** As much of a walk as its route alone tells. It is private, since it may have been. */
+export function rebuiltFrom(route: RoutePoint[], id: string) {
+  const spans: Stretch[] = [];
+  for (const { t, startsSegment } of route) {
+    const span = spans.at(-1);
+    if (!span || startsSegment) spans.push({ fromMs: t, toMs: t });
+    else span.toMs = Math.max(span.toMs, t);
+  }
+  const fixes = route.map(({ t, ...fix }) => ({ t, fix }));
+  return spans[0] && replayed(begun(id, true, spans[0].fromMs), spans, fixes).walk;
 }

@@ -60,9 +60,22 @@ export async function openWalks(parts: AccountParts) {
 
   async function saveWorkout(walk: FinishedWalk) {
     const outcome = await writeWorkout(device, walk, await archive.route(walk.id));
-    await archive.amend(walk.id, outcome);
+    // A refusal leaves an earlier workout where it is.
+    if (outcome.healthSaved) await archive.amend(walk.id, outcome);
     return outcome;
   }
+
+  /** Health hears of steps minutes after they were taken. */
+  async function catchUpWithHealth() {
+    for (const walk of (await archive.page()).walks.filter(one => one.stepsFromHealth)) {
+      const counted = await recount(device, walk);
+      if (counted.steps > walk.steps) await archive.amend(walk.id, counted);
+      const longer = counted.distanceM > walk.distanceM && (await archive.read(walk.id));
+      if (longer && longer.healthSaved) await saveWorkout(longer);
+    }
+  }
+  const recounting = inTurn();
+  parts.connection.onOccasion(occasion => occasion !== 'minute' && recounting(catchUpWithHealth));
 
   /** Stores a walk once. A repeat only makes up for what a kill may have cut short. */
   const keep = (walk: FinishedWalk, { route }: Progress) =>
@@ -114,21 +127,15 @@ export async function openWalks(parts: AccountParts) {
       await keep({ ...finished(ended), on: 'watch', steps, healthSaved }, ended);
     },
 
-    /** Health hears of steps minutes after they were taken. */
-    async catchUpWithHealth(walk: FinishedWalk) {
-      const counted = await recount(device, walk);
-      if (counted.steps > walk.steps) await archive.amend(walk.id, counted);
-    },
-
     /** Later walks start in the style that was chosen last. */
     chooseStyle(walkId: string, chosen: ArtStyle) {
       lastStyle.setState(chosen, true);
       return archive.amend(walkId, { artStyle: chosen });
     },
 
-    async remove(walk: FinishedWalk) {
-      if (walk.thumbnail) await shapes.withdraw(walk.id);
-      await archive.remove(walk);
+    async remove({ id }: Pick<FinishedWalk, 'id'>) {
+      await shapes.withdraw(id);
+      await archive.remove(id);
     },
   };
 }

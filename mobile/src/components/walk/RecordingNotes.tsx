@@ -1,12 +1,12 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useDevice } from '../../context/ServicesContext';
 import { useHasPartners } from '../../hooks/live';
 import { useAccess } from '../../hooks/useAccess';
 import { useRecording } from '../../hooks/walks';
+import { MishapNote } from './MishapNote';
 import { WalkNote } from './WalkNote';
 
 /** What a walk goes without, for each permission that was refused. */
@@ -38,7 +38,6 @@ export function AccessNotes() {
 
 export function RecordingNotes() {
   const unsaved = useRecording(recording => recording.unsaved);
-  const interrupted = useRecording(recording => recording.interrupted);
   const isPrivate = useRecording(recording => recording.walk?.isPrivate);
   const hasPartners = useHasPartners();
   return (
@@ -49,11 +48,7 @@ export function RecordingNotes() {
           space on this iPhone.
         </WalkNote>
       )}
-      {interrupted && (
-        <WalkNote icon={RotateCcw}>
-          Amblekin closed during this walk. It is safe, and paused where it stopped.
-        </WalkNote>
-      )}
+      <MishapNote />
       {isPrivate && (
         <WalkNote icon={EyeOff}>
           Walking privately{hasPartners && '. Only the people here can see this walk.'}

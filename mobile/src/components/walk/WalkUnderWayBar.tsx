@@ -9,7 +9,9 @@ export function WalkUnderWayBar({ onPress }: { onPress: () => void }) {
   const walk = useOuting();
   const { main } = useLook();
   if (!walk) return null;
-  const words = `${walk.paused ? 'Walk paused' : 'Walk under way'} · ${timerLabel(walk.elapsedS)} · ${pluralLabel(walk.steps, 'step')}`;
+  // Without motion access the count stays at 0, which would be wrong to show.
+  const steps = walk.steps ? ` · ${pluralLabel(walk.steps, 'step')}` : '';
+  const words = `${walk.paused ? 'Walk paused' : 'Walk under way'} · ${timerLabel(walk.elapsedS)}${steps}`;
   return (
     <Tappable
       label={words}
