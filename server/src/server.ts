@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
+import { refusal } from '@amblekin/core/contracts/refusals';
 import type { RequestHandler } from 'express';
 import { createApp } from './app';
 import { errorCode } from './database/faults';
@@ -9,8 +10,15 @@ import { SetupProblem } from './settings';
 
 const SHUTDOWN_GRACE_MS = 5_000;
 
+const stillStarting: RequestListener = (_request, response) => {
+  const { status, body } = refusal('unavailable');
+  response
+    .writeHead(status, { 'Content-Type': 'application/json', Connection: 'close' })
+    .end(JSON.stringify(body));
+};
+
 export async function listen(host: string, port: number): Promise<Server> {
-  const http = createServer().listen(port, host);
+  const http = createServer(stillStarting).listen(port, host);
   await once(http, 'listening').catch((error: unknown) => {
     throw new SetupProblem(
       `Cannot listen on ${host}:${port} (${errorCode(error)}). Set PORT to a free port.`,
@@ -21,8 +29,8 @@ export async function listen(host: string, port: number): Promise<Server> {
 
 /** Serves the API and the socket on a listening server. Stopping lets requests under way finish. */
 export async function serve(http: Server, parts: ServerParts, extras: RequestHandler[] = []) {
-  http.on('request', createApp(parts, extras));
   const hub = await startLiveHub(parts, http);
+  http.off('request', stillStarting).on('request', createApp(parts, extras));
   return {
     async stop() {
       const closed = once(http.close(), 'close');

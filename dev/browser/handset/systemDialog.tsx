@@ -4,7 +4,9 @@ import { createRoot } from 'react-dom/client';
 import { hardware, type Permission } from './hardware';
 
 /** What iOS would draw over the app. Resolves to the chosen button and any typed fields. */
-export function systemDialog(title: string, body: ReactNode, choices: string[]) {
+export async function systemDialog(title: string, body: ReactNode, choices: string[]) {
+  // Its caller may be an effect, inside which React cannot flush.
+  await Promise.resolve();
   const dialog = document.body.appendChild(document.createElement('dialog'));
   const root = createRoot(dialog);
   dialog.ariaLabel = title;

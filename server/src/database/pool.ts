@@ -67,7 +67,7 @@ export function openDatabase(connectionString: string, log: Logger): Database {
   // A connection that drops, idle or in use, emits an error that would otherwise end the process.
   pool.on('error', () => {});
   pool.on('connect', client =>
-    client.on('error', err => log.warn({ err }, 'database connection lost')),
+    client.on('error', err => pool.ending || log.warn({ err }, 'database connection lost')),
   );
 
   return {

@@ -1,11 +1,12 @@
 import type { Server } from 'node:http';
 import { HEARTBEAT_MS, LIVE_PATH } from '@amblekin/core/contracts/live';
-import createSubscriber from 'pg-listen';
+import { parseStored } from '@amblekin/core/rules/json';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { batcher } from '../database/batcher';
+import { listenTo } from '../database/listener';
 import { pushDueNotices } from '../jobs/pushNotices';
 import type { ServerParts } from '../parts';
-import { EVENTS_CHANNEL, type ServerEvent } from '../queries/events';
+import { EVENTS_CHANNEL, serverEvent, type ServerEvent } from '../queries/events';
 import { walkFrameHandler } from './frames';
 import { serveLine } from './line';
 import { relayEvents } from './relay';
@@ -52,32 +53,24 @@ export async function startLiveHub(parts: ServerParts, http: Server) {
     }),
   );
 
-  const listener = createSubscriber<{ [EVENTS_CHANNEL]: ServerEvent }>(
-    {
-      connectionString: parts.settings.DATABASE_URL,
-      application_name: 'amblekin events',
-      connectionTimeoutMillis: 5_000,
-      query_timeout: 10_000,
-    },
-    { retryTimeout: Infinity, retryInterval: 500, paranoidChecking: 15_000 },
-  );
   // Apart from the relay, so that a slow gateway holds up no frame. The job makes up for a failure.
   const push = batcher(() => pushDueNotices(parts, parts.clock.now()).catch(() => {}), Infinity);
-  listener.notifications.on(EVENTS_CHANNEL, event => {
-    void relay(event);
-    if (event.kind === 'notices') void push(event);
+
+  const stopListening = await listenTo(parts.settings.DATABASE_URL, EVENTS_CHANNEL, {
+    onGap: resync,
+    onPayload(payload) {
+      const event = parseStored(serverEvent, payload);
+      if (event) void relay(event);
+      if (event?.kind === 'notices') void push(event);
+    },
   });
-  listener.events.on('error', err => parts.log.warn({ err }, 'event listener failed'));
-  listener.events.on('connected', resync);
-  await listener.connect();
-  await listener.listenTo(EVENTS_CHANNEL);
 
   return {
     async stop() {
       clearInterval(heartbeat);
       sockets.close();
       for (const socket of sockets.clients) socket.terminate();
-      await listener.close();
+      await stopListening();
     },
   };
 }

@@ -1,18 +1,21 @@
+import { z } from 'zod';
 import type { Queryable } from '../database/pool';
 
 export const EVENTS_CHANNEL = 'amblekin';
 
 /** What instances tell each other. An event names who or what changed; the facts stay in tables. */
-export interface ServerEvent {
-  kind:
-    | 'steps' // people whose totals or presence changed
-    | 'walks' // live sessions whose participants changed
-    | 'changed' // people whose friends, blocks or groups changed
-    | 'notices' // people with a notice waiting
-    | 'signedOut' // people, some of whose sessions have ended
-    | 'cheer'; // from one person to another
-  ids: string[];
-}
+export const serverEvent = z.object({
+  kind: z.enum([
+    'steps', // people whose totals or presence changed
+    'walks', // live sessions whose participants changed
+    'changed', // people whose friends, blocks or groups changed
+    'notices', // people with a notice waiting
+    'signedOut', // people, some of whose sessions have ended
+    'cheer', // from one person to another
+  ]),
+  ids: z.array(z.string()),
+});
+export type ServerEvent = z.infer<typeof serverEvent>;
 
 // A NOTIFY payload must stay under 8,000 bytes.
 const IDS_PER_EVENT = 180;
