@@ -265,6 +265,13 @@ describe('never losing a walk', () => {
     expect(outing()).toMatchObject({ paused: true, elapsedS: 61, steps: 100 });
   });
 
+  test('a walk can start, under a given id, while the watch is out of reach', async () => {
+    const onWatch = { walkId: 'wrist', on: 'watch', steps: 9, elapsedS: 5, silent: true };
+    phone.account.outing.setState(onWatch);
+    await ada.recorder.start({ isPrivate: false, id: 'pocket' });
+    expect([outing().walkId, outing().silent]).toEqual(['pocket', undefined]);
+  });
+
   test('a discarded walk leaves nothing behind', async () => {
     await ada.start();
     await ada.go(200);
@@ -287,6 +294,21 @@ describe('without a permission', () => {
     const walk = await ada.finish();
     expect(walk).toMatchObject({ steps: 2020, route: [], thumbnail: null, healthLacks: [] });
     expectAbout(walk.distanceM, 1480);
+  });
+
+  test.each([
+    ['the return to the app', () => phone.fire('front', true)],
+    ['the timer', () => phone.pass(1000)],
+  ])('location: yesterday’s steps stay out of today when %s ends a suspension', async (_, wake) => {
+    phone.state.access.location = 'denied';
+    jest.setSystemTime(new Date('2027-03-10T23:53:00Z'));
+    await ada.start();
+    await phone.pass();
+    ada.goSuspended(600, 1000);
+    phone.state.healthDays = { '2027-03-10': { steps: 700 }, '2027-03-11': { steps: 300 } };
+    await wake();
+    expect(outing().steps).toBe(1000);
+    expect(phone.account.ownSteps.state.getState().today).toBe(300);
   });
 
   test('motion: steps come from Health, also those that it hears of late', async () => {

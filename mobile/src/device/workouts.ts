@@ -11,7 +11,7 @@ export interface Workout {
 }
 
 /** Workouts, routes and distance can each be refused on their own. */
-export interface WorkoutReceipt {
+interface WorkoutReceipt {
   workoutSaved: boolean;
   routeSaved: boolean;
   distanceSaved: boolean;

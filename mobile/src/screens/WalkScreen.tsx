@@ -1,4 +1,5 @@
 import History from 'lucide-react-native/icons/history';
+import Watch from 'lucide-react-native/icons/watch';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,6 +12,7 @@ import { PrivateWalkSwitch } from '../components/walk/PrivateWalkSwitch';
 import { RecentWalks } from '../components/walk/RecentWalks';
 import { AccessNotes, RecordingNotes } from '../components/walk/RecordingNotes';
 import { WalkMeter, WatchMeter } from '../components/walk/WalkMeter';
+import { WalkNote } from '../components/walk/WalkNote';
 import { useAccount } from '../context/AccountContext';
 import { useHasPartners } from '../hooks/live';
 import type { ScreenProps } from '../navigation/params';
@@ -21,6 +23,7 @@ const LARGE_FONT_SCALE = 1.4;
 export function WalkScreen({ navigation }: ScreenProps<'WalkHome'>) {
   const { outing, walks } = useAccount();
   const walkingOn = useStore(outing, walk => walk?.on);
+  const isWatchSilent = useStore(outing, walk => walk?.silent);
   const hasPartners = useHasPartners();
   const [isPrivate, setPrivate] = useState(false);
   const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
@@ -28,7 +31,7 @@ export function WalkScreen({ navigation }: ScreenProps<'WalkHome'>) {
     <IconButton icon={History} label="History" onPress={() => navigation.navigate('History')} />
   );
 
-  if (!walkingOn) {
+  if (!walkingOn || isWatchSilent) {
     const privacy = <PrivateWalkSwitch on={isPrivate} onChange={setPrivate} />;
     const start = (
       <>
@@ -38,6 +41,11 @@ export function WalkScreen({ navigation }: ScreenProps<'WalkHome'>) {
     );
     return (
       <Page title="Walk" action={history} footer={start}>
+        {isWatchSilent && (
+          <WalkNote icon={Watch}>
+            Your Apple Watch is out of reach. Its walk shows here when it is back.
+          </WalkNote>
+        )}
         <MishapNote />
         <AccessNotes />
         {hasLargeText && privacy}

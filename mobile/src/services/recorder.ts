@@ -26,6 +26,8 @@ import {
 const SAVE_EVERY_MS = 3 * SECOND_MS;
 // A smaller step back is only the clock being corrected.
 const CLOCK_SET_BACK_MS = 5 * SECOND_MS;
+// The timer ticks each second, so after this long without one the app was suspended.
+const SUSPENDED_MS = 5 * SECOND_MS;
 
 interface Recording {
   walk: WalkUnderWay | null;
@@ -60,10 +62,18 @@ export async function openRecorder(
   let ticker: ReturnType<typeof setTimeout> | undefined;
   let savedMs = 0;
   let closed = false;
+  let stepsAreStale = false;
 
   function apply({ walk, route: gained }: Progress) {
     route.add(gained);
     state.setState({ walk });
+    tellOthers();
+  }
+
+  // Time that arrived ahead of its steps would put yesterday's steps into today.
+  function tellOthers() {
+    const walk = current();
+    if (!walk || stepsAreStale) return;
     const { durationS: elapsedS, steps } = totalsOf(walk);
     const { id: walkId, isPrivate } = walk;
     const told: Outing = {
@@ -92,6 +102,10 @@ export async function openRecorder(
     const [walk, nowMs] = [current(), sensorClock.now()];
     if (walk?.state === 'recording') {
       if (nowMs < walk.span.toMs - CLOCK_SET_BACK_MS) return openSpan(walk);
+      if (nowMs > walk.span.toMs + SUSPENDED_MS) {
+        stepsAreStale = true;
+        void command(catchUp);
+      }
       const timed = timedTo(walk, nowMs);
       apply(reading ? withReading(timed, reading) : { walk: timed, route: [] });
     }
@@ -144,9 +158,12 @@ export async function openRecorder(
   /** The pedometer reports a few seconds late, and not at all while the app is suspended. */
   async function catchUp() {
     const walk = current();
-    if (walk?.state !== 'recording') return;
-    const counted = pedometer.stepsBetween(walk.span.fromMs, sensorClock.now());
-    await counted.then(stepCounterFor(walk), () => take());
+    if (walk?.state === 'recording') {
+      const counted = pedometer.stepsBetween(walk.span.fromMs, sensorClock.now());
+      await counted.then(stepCounterFor(walk), () => take());
+    }
+    stepsAreStale = false;
+    tellOthers();
   }
 
   async function pause() {
@@ -199,12 +216,14 @@ export async function openRecorder(
     noteCompany: destination.noteCompany,
 
     /** A refused permission narrows the walk, and never stops it. */
-    async start({ isPrivate }: { isPrivate: boolean }) {
+    async start({ isPrivate, id = randomId() }: { isPrivate: boolean; id?: string }) {
       await pedometer.requestAccess().catch(() => {});
       await location.requestAccess('route').catch(() => {});
       if (current() || closed) return;
-      if (outing.getState()) throw new PlainProblem('A walk is under way on your Apple Watch.');
-      record(begun(randomId(), isPrivate, sensorClock.now()));
+      const onWatch = outing.getState();
+      if (onWatch && !onWatch.silent)
+        throw new PlainProblem('A walk is under way on your Apple Watch.');
+      record(begun(id, isPrivate, sensorClock.now()));
     },
 
     pause: () => command(pause),

@@ -21,7 +21,7 @@ export interface Progress {
 }
 
 const spanFrom = (fromMs: number): Span => ({ fromMs, toMs: fromMs, steps: 0 });
-export const spansOf = (walk: WalkUnderWay) => [...walk.earlierSpans, walk.span];
+const spansOf = (walk: WalkUnderWay) => [...walk.earlierSpans, walk.span];
 export const stepsIn = (spans: Span[]) => spans.reduce((sum, span) => sum + span.steps, 0);
 
 export function totalsOf(walk: WalkUnderWay) {

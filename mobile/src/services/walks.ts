@@ -27,6 +27,8 @@ export interface WatchWalk {
   endedAt: number;
   pauses: Workout['pauses'];
   steps: number;
+  /** As the watch showed it and Health has it. Zero if the watch could not measure. */
+  distanceM: number;
   readings: Reading[];
   healthSaved: boolean;
   isPrivate: boolean;
@@ -124,7 +126,9 @@ export async function openWalks(parts: AccountParts) {
         steps > 0 && (readings.some(one => one.steps) || !readings.some(one => one.fix));
       const lastCount = endsOnCount ? [{ t: spans.at(-1)?.toMs ?? endedAt, steps }] : [];
       const ended = replayed(begun(id, isPrivate, startedAt), spans, readings.concat(lastCount));
-      await keep({ ...finished(ended), on: 'watch', steps, healthSaved }, ended);
+      const walk = finished(ended);
+      const distanceM = reported.distanceM || walk.distanceM;
+      await keep({ ...walk, on: 'watch', steps, distanceM, healthSaved }, ended);
     },
 
     /** Later walks start in the style that was chosen last. */

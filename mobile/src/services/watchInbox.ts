@@ -15,6 +15,7 @@ const importable = (walk: FinishedWatchWalk): WatchWalk => ({
   endedAt: walk.endMs,
   pauses: walk.pauses,
   steps: walk.steps,
+  distanceM: walk.distanceM,
   healthSaved: walk.healthSaved,
   readings: [...walk.stepCounts, ...walk.fixes.map(({ t, ...fix }) => ({ t, fix }))].sort(
     (a, b) => a.t - b.t,
