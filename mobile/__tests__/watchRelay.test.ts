@@ -145,6 +145,25 @@ describe('a finished walk', () => {
     expect(await history()).toMatchObject([{ startedAt: startMs }]);
   });
 
+  test('keeps the distance that the watch showed', async () => {
+    await deliver({ distanceM: 137.5 });
+    expect(await history()).toMatchObject([{ distanceM: 137.5 }]);
+  });
+
+  test('is measured here when the watch had no distance', async () => {
+    await deliver({ distanceM: 0 });
+    expect((await history())[0].distanceM).toBeGreaterThan(80);
+  });
+
+  test.each([
+    [true, []],
+    [false, [walkId]],
+  ])('not yet imported at account deletion follows eraseWalks: %s', async (eraseWalks, left) => {
+    await deliver({ version: 2 });
+    await phone.services.session.deleteAccount({ eraseWalks });
+    expect(inbox()).toEqual(left);
+  });
+
   test('that was private stays private', async () => {
     await deliver({ isPrivate: true });
     expect(await history()).toMatchObject([{ isPrivate: true }]);
