@@ -1,5 +1,5 @@
-import supertest from 'supertest';
 import { allRoutes } from '../../server/src/routes';
+import { caller } from './person';
 
 export const everyEndpoint = world => allRoutes(world.parts).map(route => route.endpoint);
 
@@ -9,11 +9,11 @@ export function sendRaw(world, endpoint, { params, query, body }, token?) {
     encodeURIComponent((typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed());
   const path = endpoint.path.replace(/:(\w+)/g, (_, name) => inAddress(params[name]));
   const search = Object.entries(query ?? {}).map(([name, value]) => `${name}=${inAddress(value)}`);
-  const request = supertest(world.url)
-    [endpoint.method](`${path}?${search.join('&')}`)
-    .type('json');
-  if (token) request.auth(token, { type: 'bearer' });
-  return request.send(typeof body === 'string' ? body : JSON.stringify(body));
+  const send = caller(world.url, token)[endpoint.method];
+  return send(
+    `${path}?${search.join('&')}`,
+    typeof body === 'string' ? body : JSON.stringify(body),
+  );
 }
 
 /** The text of every table that the schema lists, by name. */

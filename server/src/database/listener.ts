@@ -18,7 +18,7 @@ export async function listenTo(
 ) {
   let client: pg.Client;
   let isStopped = false;
-  let retry: NodeJS.Timeout | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
 
   async function connect() {
     client = new pg.Client({
