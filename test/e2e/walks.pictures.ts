@@ -67,3 +67,16 @@ test('a walk that cannot be restored', async ({ openPhone, world }) => {
   await phone.tap('Dismiss');
   await expect(phone.text(/can’t be restored/)).toBeHidden();
 });
+
+test('a watch that is out of reach leaves Start open', async ({ openPhone, world }) => {
+  const phone = await openPhone(await world.person('Ada'));
+  await phone.page.clock.install();
+  await phone.tab('Walk');
+  await phone.control(({ watch }) => watch.start());
+  await expect(phone.text(/^Recording on your Apple Watch/)).toBeVisible();
+  await phone.control(({ watch }) => watch.radio.setInReach(false));
+  await phone.page.clock.fastForward('01:01');
+  await expect(phone.text(/out of reach/)).toBeVisible();
+  await phone.look('walk-watch-silent');
+  await startWalk(phone);
+});
