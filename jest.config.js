@@ -11,6 +11,8 @@ export default {
   globalSetup: './test/support/jestSetup.mjs',
   globalTeardown: './test/support/jestTeardown.mjs',
   testTimeout: 60_000,
+  // Tests mostly wait for PostgreSQL, and more of them at once could use up its 100 connections.
+  maxWorkers: 3,
   projects: [
     {
       displayName: 'node',

@@ -65,7 +65,9 @@ export function phonePerTest() {
     Object.assign(phone, { state: undefined, api: memoryApi(), channel: scriptedChannel() });
     await phone.launch();
   });
-  afterEach(() => {
+  afterEach(async () => {
+    // Work that is still under way would otherwise set real timers.
+    await phone.pass();
     jest.clearAllTimers();
     jest.useRealTimers();
   });

@@ -35,8 +35,6 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
   const state = createStore<LiveWalk>(() => ({ participants: [] }));
   let seated = false;
   let hosting = false;
-  // Join asks for a seat before its walk has an id, and one walk must keep to one notice.
-  let earlyWalkId: string | undefined;
   let joining: { sessionId: string; friendId: string; settle: (error?: Error) => void } | undefined;
 
   function sendSteps() {
@@ -53,14 +51,8 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
     });
   }
 
-  function sendJoin(sessionId: string) {
-    const walk = outing.getState();
-    connection.send({
-      type: 'join',
-      sessionId,
-      unlisted: walk?.isPrivate,
-      walkId: earlyWalkId ?? walk?.walkId,
-    });
+  function sendJoin(sessionId: string, walkId = outing.getState()?.walkId) {
+    connection.send({ type: 'join', sessionId, walkId, unlisted: outing.getState()?.isPrivate });
     sendSteps();
   }
 
@@ -150,10 +142,7 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
     }
   });
   outing.subscribe((walk, before) => {
-    if (!walk) {
-      earlyWalkId = undefined;
-      state.setState({ participants: [] });
-    }
+    if (!walk) state.setState({ participants: [] });
     if (walk?.walkId !== before?.walkId || walk?.paused !== before?.paused) align();
   });
   const ticker = setInterval(align, REPORT_EVERY_MS);
@@ -166,15 +155,15 @@ export async function startLiveWalk(parts: AccountParts, recorder: Recorder, own
     async join(sessionId: string, friendId: string) {
       if (joining) return;
       if (!connection.state.getState().live) throw new Unreachable();
-      if (!outing.getState()) earlyWalkId = randomId();
+      const walkId = outing.getState()?.walkId ?? randomId();
       const patience = setTimeout(() => joining?.settle(new Unreachable()), JOIN_WITHIN_MS);
       try {
         await new Promise<void>((resolve, reject) => {
           joining = { sessionId, friendId, settle: error => (error ? reject(error) : resolve()) };
-          sendJoin(sessionId);
+          sendJoin(sessionId, walkId);
         });
-        if (!outing.getState()) await recorder.start({ isPrivate: false });
-        seat.setState(held => held && { ...held, walkId: outing.getState()?.walkId ?? '' }, true);
+        if (!outing.getState()) await recorder.start({ isPrivate: false, id: walkId });
+        seat.setState(held => held && { ...held, walkId }, true);
       } catch (error) {
         // An unanswered join may still go through, and must not leave a seat behind.
         if (error instanceof Unreachable) seat.setState({ sessionId, walkId: '' }, true);

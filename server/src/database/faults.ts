@@ -11,7 +11,7 @@ const PASSING_CODE =
   /^(E(CONN\w+|NOENT|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH)|(08|40|53|57)\w{3}|25P03)$/;
 // pg gives these no code.
 const PASSING_TEXT =
-  /Connection terminated|timeout exceeded when trying to connect|not queryable|Query read timeout/;
+  /Connection terminated|timeout exceeded when trying to connect|not queryable|Query read timeout|after calling end/;
 
 /** True when the same request may well work in a moment. */
 export const isPassingFault = (error: unknown) =>

@@ -72,10 +72,10 @@ export async function dropSilentWalkers(tx: Queryable, now: Date) {
 
 type JoinRequest = Omit<Extract<ClientFrame, { type: 'join' }>, 'type'>;
 
-// This same walk has its seat, or lost it only by falling silent.
+// They have a seat there, or this same walk lost it only by falling silent.
 const HAS_NOT_LEFT = `EXISTS (
-  SELECT FROM live_participants WHERE session_id = s.id AND user_id = $1 AND walk_id = coalesce($4, s.id)
-  AND (left_at IS NULL OR left_at >= heard_at + ${LONGEST_SILENCE}))`;
+  SELECT FROM live_participants WHERE session_id = s.id AND user_id = $1
+  AND (left_at IS NULL OR (walk_id = coalesce($4, s.id) AND left_at >= heard_at + ${LONGEST_SILENCE})))`;
 
 /** The session to join, if this person is welcome there. One that is hidden looks like one that ended. */
 async function welcomingSession(tx: Queryable, userId: string, asked: JoinRequest, now: Date) {
