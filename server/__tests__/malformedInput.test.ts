@@ -69,7 +69,7 @@ test('an odd value anywhere in any request is taken or refused by name, with no 
   }
   expect(faults).toEqual([]);
   expect(refusals).toBeGreaterThan(2000);
-}, 240_000);
+});
 
 test('a body that is broken, deeply nested or too large is refused on every route', async () => {
   const scene = await exampleRequests(world);

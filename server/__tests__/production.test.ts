@@ -17,7 +17,7 @@ const settings = {
   CONTACT_EMAIL: 'people@walk.example',
 };
 
-beforeAll(() => promisify(execFile)('npm', ['run', 'build']), 240_000);
+beforeAll(() => promisify(execFile)('npm', ['run', 'build']));
 
 async function freePort() {
   const probe = await listen('127.0.0.1', 0);

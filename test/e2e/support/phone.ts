@@ -1,11 +1,16 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import axe from 'axe-core';
 
 const DOUBLE_TAP_MS = 400;
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 async function expectAccessible(page, name = 'the page') {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG).analyze();
+  // Loaded once for each page: that takes longer than a check does.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(
+    runOnly => window.axe.run({ runOnly, resultTypes: ['violations'], preload: false }),
+    WCAG,
+  );
   const faults = violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
   );
