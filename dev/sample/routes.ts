@@ -42,7 +42,7 @@ export function wavyLoop(name: string, radiusM: number, seed: number): Track {
   );
 }
 
-export const builtInTracks: [Track, ...Track[]] = [
+export const builtInTracks: [Track, Track, ...Track[]] = [
   loopThrough('Round the blocks', [
     [0, 0],
     [-40, 30],

@@ -10,14 +10,18 @@ test('boards while loading and after failing', async ({ openPhone, world }) => {
   await phone.look('friends-failed');
   await phone.tap('Add friend');
   await phone.look('add-friend-failed');
+  await phone.tab('Groups');
+  await phone.look('groups-failed');
 
-  await phone.page.route(/\/(friends|rankings|steps)/, () => {});
+  await phone.page.route(/\/(friends|groups|rankings|steps)/, () => {});
   await phone.control(handset => handset.hardware.setState({ airplane: false }));
   await phone.relaunch();
   await expect(phone.role('progressbar', 'Loading')).toBeVisible();
   await phone.look('today-loading');
   await phone.tab('Friends');
   await phone.look('friends-loading');
+  await phone.tab('Groups');
+  await phone.look('groups-loading');
 });
 
 test('empty lists and dead invites', async ({ openPhone, world }) => {

@@ -133,6 +133,19 @@ input[type='file'] {
   width: 132px;
   font-size: 12px;
 }
+/* The chosen file's name shows under Route. */
+input[type='file'] {
+  color: transparent;
+}
+::file-selector-button {
+  width: 100%;
+  min-height: 26px;
+  border: 1px solid var(--line);
+  border-radius: 8px;
+  background: var(--panel);
+  color: var(--accent);
+  cursor: pointer;
+}
 form input {
   width: 100%;
 }

@@ -4,7 +4,7 @@ import type { Fix } from '../../../mobile/src/device/location';
 import { STEP_M } from '../../sample/days';
 import { builtInTracks, type Track } from '../../sample/routes';
 import { clock } from './clock';
-import { hardware, keptStore } from './hardware';
+import { hardware, keptStore, phoneName } from './hardware';
 import { signal } from './signal';
 
 const TICK_MS = 250;
@@ -14,7 +14,7 @@ const FASTEST_ON_FOOT_MPS = 4.5;
 const STRETCH_MS = 10 * SECOND_MS;
 const REMEMBERED_STRETCHES = 5000;
 
-const chosenTrack = keptStore<Track>('track', builtInTracks[0]);
+const chosenTrack = keptStore<Track>('track', builtInTracks[phoneName === 'left' ? 0 : 1]);
 
 interface Legs {
   /** `auto` walks for as long as the app is recording. */

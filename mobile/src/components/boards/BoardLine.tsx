@@ -79,7 +79,7 @@ function Line({ row, withDistance }: BoardLineProps) {
 export const BoardLine = memo(Line);
 
 const useStyles = stylesFor(tones => ({
-  line: { paddingLeft: gaps.xs, paddingRight: gaps.s },
+  line: { paddingLeft: gaps.xs, paddingRight: gaps.m },
   theirs: {
     marginHorizontal: 1,
     borderBottomWidth: StyleSheet.hairlineWidth,

@@ -30,15 +30,15 @@ export function PersonLine({ person, spoken, leading, caption, value, actions }:
   const label = [name, spoken ?? (typeof caption === 'string' && caption)]
     .filter(Boolean)
     .join(', ');
+  // With less room than this, the buttons move to a line of their own.
+  const room = { flexGrow: 1, flexShrink: 1, flexBasis: 160 * PixelRatio.getFontScale() };
   const line = (
     <Row gap="s" style={{ paddingVertical: gaps.s, minHeight: 60 }}>
       {leading}
       <Avatar person={person} />
       <Column fill style={{ gap: 2, paddingLeft: gaps.xs }}>
-        <Row gap="s" style={{ alignItems: 'flex-start' }}>
-          <Words kind="strong" style={{ flex: 1 }}>
-            {name}
-          </Words>
+        <Row gap="s" style={{ flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 }}>
+          <Words kind="strong">{name}</Words>
           {value}
         </Row>
         {typeof caption === 'string' ? <Words kind="caption">{caption}</Words> : caption}
@@ -48,14 +48,14 @@ export function PersonLine({ person, spoken, leading, caption, value, actions }:
   return (
     <Row style={{ flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 }}>
       {isMe || !openSheet ? (
-        <Column accessible role="group" aria-label={label} style={ROOM}>
+        <Column accessible role="group" aria-label={label} style={room}>
           {line}
         </Column>
       ) : (
         <Tappable
           label={label}
           accessibilityHint="Friend, report and block options"
-          style={ROOM}
+          style={room}
           onPress={() => openSheet({ userId: person.userId, displayName: person.displayName })}
         >
           {line}
@@ -65,6 +65,3 @@ export function PersonLine({ person, spoken, leading, caption, value, actions }:
     </Row>
   );
 }
-
-// With less room than this, the buttons move to a line of their own.
-const ROOM = { flexGrow: 1, flexShrink: 1, flexBasis: 190 * PixelRatio.getFontScale() };
