@@ -17,4 +17,4 @@ const sources = ['mobile/ios/Amblekin', 'watch'].flatMap(root =>
 
 swift('-frontend', '-parse', ...sources);
 console.log(`Parsed ${sources.length} Swift files.`);
-swift('test', '--package-path', 'watch/AmblekinKit');
+swift('test', '--disable-swift-testing', '--package-path', 'watch/AmblekinKit');
