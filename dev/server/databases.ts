@@ -26,9 +26,10 @@ const siblingUrl = (url: string, name: string) =>
 export const throwawayUrl = (purpose: 'test' | 'bench') =>
   siblingUrl(devDatabaseUrl(), `amblekin_${purpose}_${randomBytes(6).toString('hex')}`);
 
-const nameOf = (url: string) => pg.escapeIdentifier(new pg.Client(url).database ?? '');
-const administer = (url: string, sql: string) =>
-  withConnection(siblingUrl(url, 'postgres'), client => client.query(sql));
+const databaseOf = (url: string) => new pg.Client(url).database ?? '';
+const nameOf = (url: string) => pg.escapeIdentifier(databaseOf(url));
+const administer = (url: string, sql: string, values?: string[]) =>
+  withConnection(siblingUrl(url, 'postgres'), client => client.query(sql, values));
 
 export async function createDatabase(url: string, templateUrl?: string) {
   await administer(
@@ -43,8 +44,15 @@ export async function createDatabase(url: string, templateUrl?: string) {
   });
 }
 
+/** FORCE is refused to an ordinary role while autovacuum is at work, which a plain DROP stops by itself. */
 export async function dropDatabase(url: string) {
-  await administer(url, `DROP DATABASE IF EXISTS ${nameOf(url)} WITH (FORCE)`);
+  await administer(url, `ALTER DATABASE ${nameOf(url)} ALLOW_CONNECTIONS false`);
+  await administer(
+    url,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [databaseOf(url)],
+  );
+  await administer(url, `DROP DATABASE ${nameOf(url)}`);
 }
 
 export async function ensureDatabase(url: string) {
