@@ -23,23 +23,17 @@ const sharesBoard = (viewer: string, one: PublicScope) =>
 export function placingsAt(viewer: string, mark: string, scopes = PUBLIC_SCOPES) {
   const perScope = (sql: (one: PublicScope) => string) => scopes.map(sql).join(', ');
   const isAhead = `(${orderOf('s')}) < (${orderOf(mark)})`;
-  const peopleIn = (shift: number, nodes: string) => `(
-    SELECT coalesce(sum(people), 0) FROM board_counts
-    WHERE board = own.board AND period = ${mark}.period AND shift = ${shift} AND ${nodes})`;
-  // Each level counts on, or back, from the nearer edge of its parent, which halves the nodes read.
-  const nearerEdge = (node: string) => `((${node} + 32) >> 6)`;
-  const fromNearerEdge = (shift: number, node: string) => {
-    const edge = `(${nearerEdge(node)} << 6)`;
-    const between = `node >= least(${edge}, ${node}) AND node < greatest(${edge}, ${node})`;
-    return `sign(${node} - ${edge})::integer * ${peopleIn(shift, between)}`;
-  };
-  const leaf = `${mark}.bucket`;
-  const branch = nearerEdge(leaf);
+  const level = (shift: number) =>
+    `board_counts WHERE board = own.board AND period = ${mark}.period AND shift = ${shift}`;
+  const ancestor = (shift: number) => `${level(shift)} AND node = ${mark}.bucket >> ${shift}`;
+  const inEarlierChildren = (nodesAt: typeof level, shift: number) => `(
+    SELECT coalesce(sum(people), 0) FROM (
+      SELECT unnest(children[:(${mark}.bucket >> ${shift - 6}) - 1]) AS people FROM ${nodesAt(shift)}) earlier)`;
 
   return `(
-    SELECT own.scope, ${peopleIn(12, 'true')} - own.hidden AS size,
+    SELECT own.scope, (SELECT coalesce(sum(people), 0) FROM ${level(18)}) - own.hidden AS size,
       CASE WHEN ${mark}.bucket IS NOT NULL THEN
-        ${peopleIn(12, `node < ${nearerEdge(branch)}`)} + ${fromNearerEdge(6, branch)} + ${fromNearerEdge(0, leaf)}
+        ${inEarlierChildren(level, 18)} + ${inEarlierChildren(ancestor, 12)} + ${inEarlierChildren(ancestor, 6)}
         + own.ahead_in_bucket - own.hidden_ahead
       END AS ahead
     FROM (
@@ -66,13 +60,16 @@ export function standingsAfter(viewer: string, one: PublicScope, mark: string, l
   const enough = `${limit} + (SELECT count(*) FROM ${blocked} blocked)`;
   return `(
     SELECT s.* FROM (
-      SELECT node, people, sum(people) FILTER (WHERE node > ${mark}.bucket) OVER (ORDER BY node) - people AS passed
-      FROM board_counts
-      WHERE board = ${boardIdOf(viewer, one)} AND period = ${mark}.period AND shift = 0 AND node >= ${mark}.bucket
-      ORDER BY node LIMIT ${enough} + 1
+      SELECT bucket, people, sum(people) FILTER (WHERE bucket > ${mark}.bucket) OVER (ORDER BY bucket) - people AS passed
+      FROM (
+        SELECT bucket, children[bucket] AS people FROM board_counts, generate_subscripts(children, 1) bucket
+        WHERE board = ${boardIdOf(viewer, one)} AND period = ${mark}.period AND shift = 6 AND node >= ${mark}.bucket >> 6
+          AND bucket >= ${mark}.bucket AND children[bucket] IS NOT NULL
+        ORDER BY node, bucket LIMIT ${enough} + 1
+      ) filled
     ) leaf, LATERAL (
       SELECT s.period, s.bucket, ${orderOf('s')} FROM standings s
-      WHERE s.period = ${mark}.period AND s.bucket = leaf.node AND (${orderOf('s')}) > (${orderOf(mark)})
+      WHERE s.period = ${mark}.period AND s.bucket = leaf.bucket AND (${orderOf('s')}) > (${orderOf(mark)})
         AND ${sharesBoard(viewer, one)}
       ORDER BY ${orderOf('s')} LIMIT least(leaf.people, ${enough})
     ) s
