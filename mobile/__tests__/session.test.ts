@@ -112,6 +112,32 @@ test('a deletion whose reply is lost is completed when the session turns out to 
   expect([...phone.state.disk.keys()]).toEqual([]);
 });
 
+test('a socket that closes just after a deletion is answered shows no problem', async () => {
+  await phone.signIn();
+  const { storage } = phone.account.device;
+  const { onSignedOut } = phone.channel.handlers;
+  jest.spyOn(storage, 'removeMany').mockImplementationOnce(keys => {
+    onSignedOut();
+    return storage.removeMany(keys);
+  });
+  const shown = [];
+  phone.services.session.state.subscribe(state => shown.push(state));
+  await phone.services.session.deleteAccount({ eraseWalks: false });
+  await phone.pass();
+  expect(shown).toEqual([{ status: 'signedOut' }]);
+});
+
+test('a kill just after a deletion is answered still ends in the erasure', async () => {
+  await phone.signIn();
+  phone.state.disk.set('walks/Ada/kept', '{}');
+  jest.spyOn(phone.account.device.storage, 'removeMany').mockReturnValueOnce(new Promise(() => {}));
+  void phone.services.session.deleteAccount({ eraseWalks: true });
+  await phone.pass();
+  phone.api.refuse(getMe, 'signed-out');
+  await phone.launch();
+  expect([phone.status(), ...phone.state.disk.keys()]).toEqual(['signedOut']);
+});
+
 test('a deletion that never arrived erases nothing at a later 401', async () => {
   await phone.signIn();
   phone.state.disk.set('walks/Ada/kept', '{}');

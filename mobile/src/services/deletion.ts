@@ -10,6 +10,7 @@ export type DeletionWish = z.infer<typeof deletionWish>;
 export async function openDeletion({ shelf, backend, connection }: AccountParts) {
   const asked = await openSavedState(shelf, 'deletion', deletionWish.nullable(), null);
   let isAsking = false;
+  let isTaken = false;
 
   connection.onOccasion(async () => {
     if (!asked.getState() || isAsking) return;
@@ -27,11 +28,11 @@ export async function openDeletion({ shelf, backend, connection }: AccountParts)
       await backend.call(deleteMe, {}).finally(() => (isAsking = false));
     },
 
-    /** The wish, once: both the reply and the closing socket can bring the news. */
+    /** The wish, once: the reply and the closing socket both bring the news. It stays saved until the shelf is erased. */
     take() {
-      const wish = asked.getState();
-      asked.setState(null, true);
-      return wish;
+      if (isTaken) return null;
+      isTaken = true;
+      return asked.getState();
     },
   };
 }
