@@ -30,8 +30,9 @@ function textPastTheEdge() {
  * saves both pictures and one at 320 wide.
  */
 export async function look(page, name) {
-  // Lets a sheet finish rising.
+  // Lets a sheet finish rising or sliding away.
   await page.waitForTimeout(process.env.SCREENSHOTS ? 900 : 100);
+  await expect(page.locator('[role="dialog"][aria-hidden="true"]')).toHaveCount(0);
   if (!process.env.SCREENSHOTS) return expectAccessible(page, name);
   const usual = page.viewportSize();
   for (const [variant, colorScheme, viewport] of [

@@ -7,7 +7,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useId, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -17,12 +17,12 @@ import { IconButton } from './Buttons';
 import { Column, Row } from './Layout';
 import { Words } from './Words';
 
-const useOpenSheets = create(() => 0);
+const useOpenSheets = create<string[]>(() => []);
 const TIMING = { duration: MOTION_MS };
 
 /** Wraps the screens, and takes them away from a screen reader while a sheet is up. */
 export function SheetHost({ children }: { children: ReactNode }) {
-  const covered = useOpenSheets() > 0;
+  const covered = useOpenSheets(ids => ids.length > 0);
   return (
     <BottomSheetModalProvider>
       {/* If it could be flattened, each change would remount the native screens. */}
@@ -57,27 +57,51 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
+/** It outlives its `Sheet` while it slides away, and is then out of reach of taps and screen readers. */
+function Dialog({ id, title, onClose, children }: SheetProps & { id: string }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOpen = useOpenSheets(ids => ids.includes(id));
+  return (
+    <Column
+      gap="m"
+      role="dialog"
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.content,
+        { paddingBottom: insets.bottom + gaps.xl, pointerEvents: isOpen ? 'auto' : 'none' },
+      ]}
+    >
+      <Row>
+        <Words role="heading" aria-level={2} kind="heading" style={styles.title}>
+          {title}
+        </Words>
+        <IconButton icon={X} label="Close" onPress={onClose} />
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
 /**
  * Open for as long as it is rendered. Its contents are drawn at the root, outside any screen, so
  * they cannot use a screen's navigation hooks. `holdOpen` guards typed text against a stray swipe.
  */
 export function Sheet({ title, onClose, holdOpen, children }: SheetProps & { holdOpen?: boolean }) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
-  const isShown = useRef(false);
+  const id = useId();
 
   useEffect(() => {
-    isShown.current = true;
     // A sheet rises above the keyboard only for a field of its own.
     Keyboard.dismiss();
     sheet.current?.present();
-    useOpenSheets.setState(count => count + 1);
-    return () => {
-      isShown.current = false;
-      useOpenSheets.setState(count => count - 1);
-    };
-  }, []);
+    useOpenSheets.setState(ids => [...ids, id], true);
+    return () => useOpenSheets.setState(ids => ids.filter(other => other !== id), true);
+  }, [id]);
 
   return (
     <BottomSheetModal
@@ -94,25 +118,12 @@ export function Sheet({ title, onClose, holdOpen, children }: SheetProps & { hol
       backgroundComponent={Ground}
       handleComponent={Grip}
       // The library also reports the end of the exit that follows an unmount.
-      onDismiss={() => isShown.current && onClose()}
+      onDismiss={() => useOpenSheets.getState().includes(id) && onClose()}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
-          gap="m"
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + gaps.xl }]}
-        >
-          <Row>
-            <Words role="heading" aria-level={2} kind="heading" style={styles.title}>
-              {title}
-            </Words>
-            <IconButton icon={X} label="Close" onPress={onClose} />
-          </Row>
+        <Dialog id={id} title={title} onClose={onClose}>
           {children}
-        </Column>
+        </Dialog>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
