@@ -9,7 +9,7 @@ CREATE TABLE board_counts (
   node integer NOT NULL,
   people integer NOT NULL CHECK (people > 0),
   -- The same people by bucket >> (shift - 6), which is the subscript. So a rank reads one row a level.
-  children integer[] NOT NULL,
+  children integer[] NOT NULL CHECK (0 < ALL (children)),
   PRIMARY KEY (board, period, shift, node)
 ) WITH (fillfactor = 70, autovacuum_vacuum_scale_factor = 0.02);
 
