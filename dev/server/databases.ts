@@ -28,8 +28,10 @@ export const throwawayUrl = (purpose: 'test' | 'bench') =>
 
 const databaseOf = (url: string) => new pg.Client(url).database ?? '';
 const nameOf = (url: string) => pg.escapeIdentifier(databaseOf(url));
-const administer = (url: string, sql: string, values?: string[]) =>
-  withConnection(siblingUrl(url, 'postgres'), client => client.query(sql, values));
+const administer = (url: string, ...statements: (string | pg.QueryConfig)[]) =>
+  withConnection(siblingUrl(url, 'postgres'), async client => {
+    for (const statement of statements) await client.query(statement);
+  });
 
 export async function createDatabase(url: string, templateUrl?: string) {
   await administer(
@@ -46,13 +48,15 @@ export async function createDatabase(url: string, templateUrl?: string) {
 
 /** FORCE is refused to an ordinary role while autovacuum is at work, which a plain DROP stops by itself. */
 export async function dropDatabase(url: string) {
-  await administer(url, `ALTER DATABASE ${nameOf(url)} ALLOW_CONNECTIONS false`);
   await administer(
     url,
-    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
-    [databaseOf(url)],
+    `ALTER DATABASE ${nameOf(url)} ALLOW_CONNECTIONS false`,
+    {
+      text: 'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+      values: [databaseOf(url)],
+    },
+    `DROP DATABASE ${nameOf(url)}`,
   );
-  await administer(url, `DROP DATABASE ${nameOf(url)}`);
 }
 
 export async function ensureDatabase(url: string) {
