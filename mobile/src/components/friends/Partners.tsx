@@ -6,13 +6,12 @@ import { useAccount } from '../../context/AccountContext';
 import { useOuting } from '../../hooks/live';
 import { useNow } from '../../hooks/useNow';
 import { toastNews } from '../../lib/toast';
-import { MIN_TARGET } from '../../styles/tokens';
 import { agoLabel, durationLabel, pluralLabel, timerLabel } from '../../utils/labels';
 import { PersonLine } from '../boards/PersonLine';
 import { IconButton, TextButton } from '../common/Buttons';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { CountUp } from '../common/CountUp';
-import { Column, Row } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { RowsPanel } from '../common/Panel';
 import { Words } from '../common/Words';
 
@@ -31,12 +30,9 @@ function PartnerLine({ partner, onCheer }: { partner: Participant; onCheer?: () 
       caption={notes.join(' · ')}
       value={<CountUp kind="count" value={partner.steps} />}
       actions={
-        // The room is kept without a button too, so that the counts line up.
-        <Column style={{ minWidth: MIN_TARGET }}>
-          {onCheer && (
-            <IconButton icon={Heart} label={`Cheer ${partner.displayName}`} onPress={onCheer} />
-          )}
-        </Column>
+        onCheer && (
+          <IconButton icon={Heart} label={`Cheer ${partner.displayName}`} onPress={onCheer} />
+        )
       }
     />
   );
