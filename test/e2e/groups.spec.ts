@@ -187,6 +187,7 @@ test('an owner renames, removes, hands over and deletes, and a removed member is
   await openGroup(phone);
   await phone.tap('Group settings');
   await phone.tap('Name, Sunday Strollers');
+  await phone.tap(phone.field('Group name'));
   await phone.field('Group name').fill('Monday Marchers');
   await phone.look('group-rename');
   await phone.tap('Save');
