@@ -54,6 +54,7 @@ export function placingsAt(viewer: string, mark: string, scopes = PUBLIC_SCOPES)
 /**
  * The first `limit` standings after `mark` that no block hides from the viewer. The counts say
  * which buckets hold them, allowing for a first bucket that is used up and for every block.
+ * Sorting by node before bucket changes no order, and lets the scan stop early.
  */
 export function standingsAfter(viewer: string, one: PublicScope, mark: string, limit: string) {
   const blocked = blockedWith(`${viewer}.id`);
